@@ -1,0 +1,18 @@
+// Runs the Expo CLI without its version check, telemetry, DevTools download and LAN discovery.
+const { spawnSync } = require("node:child_process");
+
+const { status } = spawnSync(
+  process.execPath,
+  [require.resolve("expo/bin/cli"), ...process.argv.slice(2)],
+  {
+    stdio: "inherit",
+    env: {
+      ...process.env,
+      EXPO_OFFLINE: "1",
+      EXPO_NO_TELEMETRY: "1",
+      EXPO_UNSTABLE_HEADLESS: "1",
+    },
+  },
+);
+
+process.exit(status ?? 1);
