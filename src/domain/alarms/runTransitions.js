@@ -1,0 +1,83 @@
+import TASK_TYPES from "~/domain/tasks/taskTypes";
+import { grantReward } from "~/domain/wallet/wallet";
+import { findById, mapRecords, updateById } from "~/lib/collections";
+import { addMilliseconds } from "~/lib/time";
+
+import calculateAlarmAward from "./calculateAlarmAward";
+import {
+  getRemainingSnoozeCount,
+  isUnacknowledgedMiss,
+  SNOOZE_DURATION_MS,
+} from "./runModel";
+
+function updateRun(data, runId, changes) {
+  return { ...data, alarmRuns: updateById(data.alarmRuns, runId, changes) };
+}
+
+export function snoozeRun(data, runId, { now }) {
+  const run = findById(data.alarmRuns, runId);
+  if (run?.state !== "ringing" || getRemainingSnoozeCount(run) === 0) {
+    return data;
+  }
+  return updateRun(data, runId, {
+    state: "snoozed",
+    snoozeCount: run.snoozeCount + 1,
+    ringsAt: addMilliseconds(now, SNOOZE_DURATION_MS).toISOString(),
+  });
+}
+
+export function endSnooze(data, runId, { now }) {
+  if (findById(data.alarmRuns, runId)?.state !== "snoozed") {
+    return data;
+  }
+  return updateRun(data, runId, {
+    state: "ringing",
+    ringsAt: now.toISOString(),
+  });
+}
+
+function solveRun(data, run, context) {
+  const amount = calculateAlarmAward(run);
+  const solvedData = updateRun(data, run.id, {
+    state: "solved",
+    dismissedAt: context.now.toISOString(),
+    coinsAwarded: amount,
+  });
+  return grantReward(
+    solvedData,
+    { amount, reason: "alarm", refId: run.id },
+    context,
+  );
+}
+
+/**
+ * Records one attempt ({ item, isCorrect, durationMs }) at the task of a ringing run.
+ * The last correct attempt closes the run and pays; a repeated call changes nothing.
+ */
+export function recordRunAttempt(data, { runId, attempt }, context) {
+  const run = findById(data.alarmRuns, runId);
+  if (run?.state !== "ringing") {
+    return data;
+  }
+  const attempts = run.attempts + 1;
+  if (!attempt.isCorrect) {
+    return updateRun(data, runId, { attempts, lastWrongItem: attempt.item });
+  }
+  const task = TASK_TYPES[run.taskType];
+  const solvedItemCount = run.solvedItemCount + 1;
+  const nextData = updateRun(data, runId, {
+    attempts,
+    solvedItemCount,
+    solvedItemSize: run.solvedItemSize + task.getItemSize(attempt.item),
+    solveDurationMs: run.solveDurationMs + attempt.durationMs,
+  });
+  return solvedItemCount < task.itemCount
+    ? nextData
+    : solveRun(nextData, run, context);
+}
+
+export function acknowledgeMissedRuns(data) {
+  return mapRecords(data, "alarmRuns", (run) =>
+    isUnacknowledgedMiss(run) ? { ...run, isMissAcknowledged: true } : run,
+  );
+}

@@ -1,0 +1,54 @@
+import { getUpcomingAlarms } from "~/domain/alarms/pendingOccurrences";
+import { isRunOpen } from "~/domain/alarms/runModel";
+import { sortBy } from "~/lib/collections";
+
+import {
+  createOccurrenceNotifications,
+  createOccurrenceReminders,
+  createRunNotifications,
+  markLastOccurrences,
+} from "./alarmNotifications";
+
+const ADVANCE_REMINDER_ALARM_COUNT = 3;
+
+function getFireTime(notification) {
+  return Date.parse(notification.at);
+}
+
+/**
+ * Returns every notification that should be pending at now, at most pendingLimit.
+ * needsAdvanceReminders is true when JavaScript may not run at the next occurrence.
+ */
+export default function planNotifications(
+  data,
+  now,
+  { pendingLimit, needsAdvanceReminders },
+) {
+  const occurrencesByAlarm = getUpcomingAlarms(data, now).map((upcomingAlarm) =>
+    createOccurrenceNotifications(upcomingAlarm, data),
+  );
+  const nextOccurrences = occurrencesByAlarm.map(([occurrence]) => occurrence);
+  const laterOccurrences = occurrencesByAlarm.flatMap((occurrences) =>
+    occurrences.slice(1),
+  );
+  const advanceReminders = needsAdvanceReminders
+    ? nextOccurrences
+        .slice(0, ADVANCE_REMINDER_ALARM_COUNT)
+        .flatMap(createOccurrenceReminders)
+    : [];
+  const runNotifications = data.alarmRuns
+    .filter(isRunOpen)
+    .flatMap((run) => createRunNotifications(run, data.settings));
+
+  const priorityGroups = [
+    runNotifications,
+    nextOccurrences,
+    advanceReminders,
+    laterOccurrences,
+  ];
+  const plan = priorityGroups
+    .flatMap((group) => sortBy(group, getFireTime))
+    .filter((notification) => getFireTime(notification) > now)
+    .slice(0, pendingLimit);
+  return markLastOccurrences(plan, data.alarms);
+}
