@@ -1,0 +1,72 @@
+import { createStore } from "zustand/vanilla";
+
+import DomainError from "~/domain/DomainError";
+import reconcileData from "~/domain/reconcileData";
+
+import createAlarmSlice from "./createAlarmSlice";
+import createDeviceSlice from "./createDeviceSlice";
+import createPersistenceSlice from "./createPersistenceSlice";
+import createSettingsSlice from "./createSettingsSlice";
+import createUiSlice from "./createUiSlice";
+import createWalletSlice from "./createWalletSlice";
+
+export default function createAppStore(services, storageQueue) {
+  return createStore((set, get) => {
+    function createContext() {
+      return {
+        now: services.clock.getNow(),
+        createId: services.random.createId,
+      };
+    }
+
+    function commitData(data) {
+      if (data !== get().data) {
+        set({ data });
+        get().persistData();
+      }
+    }
+
+    /**
+     * Turns the domain function transition(data, input, context) into a store action.
+     * The action reconciles first, so transition never sees outdated data. It returns
+     * false, and shows a notice, when a rule refuses the change.
+     */
+    function createAction(transition) {
+      return (input) => {
+        if (get().hydrationStatus !== "ready") {
+          return false;
+        }
+        const context = createContext();
+        commitData(reconcileData(get().data, context));
+        try {
+          commitData(transition(get().data, input, context));
+          return true;
+        } catch (error) {
+          if (!(error instanceof DomainError)) {
+            throw error;
+          }
+          get().showNotice({ errorCode: error.code });
+          return false;
+        }
+      };
+    }
+
+    const dependencies = {
+      set,
+      get,
+      services,
+      storageQueue,
+      createAction,
+      createContext,
+    };
+    return {
+      reconcileWithClock: createAction((data) => data),
+      ...createPersistenceSlice(dependencies),
+      ...createDeviceSlice(dependencies),
+      ...createUiSlice(dependencies),
+      ...createAlarmSlice(dependencies),
+      ...createWalletSlice(dependencies),
+      ...createSettingsSlice(dependencies),
+    };
+  });
+}

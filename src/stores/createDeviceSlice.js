@@ -1,0 +1,62 @@
+import logError from "~/lib/logError";
+
+/** What the app last read from the device. It is not persisted. */
+export default function createDeviceSlice({ set, get, services }) {
+  const { appState, device, notifier } = services;
+
+  const statusReaders = {
+    calendarPreferences: device.getCalendarPreferences,
+    notificationPermission: notifier.getPermission,
+  };
+
+  async function refreshField([fieldName, readValue]) {
+    try {
+      const value = await readValue();
+      if (JSON.stringify(value) !== JSON.stringify(get()[fieldName])) {
+        set({ [fieldName]: value });
+      }
+    } catch (error) {
+      logError(`Reading ${fieldName}`, error);
+    }
+  }
+
+  /** Wraps a call that opens a system dialog or screen in which the status can change. */
+  function createDeviceRequest(request) {
+    return async (input) => {
+      await request(input).catch((error) => {
+        logError("Device request", error);
+        get().showNotice({ errorCode: "deviceRequestFailed" });
+      });
+      await get().refreshDeviceStatus();
+    };
+  }
+
+  return {
+    isAppActive: appState.isActive(),
+    calendarPreferences: device.getCalendarPreferences(),
+    notificationPermission: { isGranted: false, canAskAgain: true },
+    hasSchedulingFailed: false,
+
+    setSchedulingFailed(hasSchedulingFailed) {
+      // Every set requests a sync, so an unconditional one would retry without pause.
+      if (hasSchedulingFailed !== get().hasSchedulingFailed) {
+        set({ hasSchedulingFailed });
+      }
+    },
+
+    setAppActive: (isAppActive) =>
+      set({
+        isAppActive,
+        isRingingAcknowledged: false,
+        previewRingtoneId: null,
+      }),
+    refreshDeviceStatus: () =>
+      Promise.all(Object.entries(statusReaders).map(refreshField)),
+    openSystemSettings: createDeviceRequest(() => device.openSettings()),
+    requestNotificationPermission: createDeviceRequest(() =>
+      get().notificationPermission.canAskAgain
+        ? notifier.requestPermission()
+        : device.openSettings(),
+    ),
+  };
+}

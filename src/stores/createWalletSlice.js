@@ -1,0 +1,5 @@
+import { dismissReward } from "~/domain/wallet/wallet";
+
+export default function createWalletSlice({ createAction }) {
+  return { dismissReward: createAction(dismissReward) };
+}
