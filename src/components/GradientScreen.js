@@ -1,0 +1,30 @@
+import { LinearGradient } from "expo-linear-gradient";
+import { StyleSheet } from "react-native";
+import { useTheme } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import ScrollScreen from "./ScrollScreen";
+import Stars from "./Stars";
+
+/** A ScrollScreen without a header. gradient is the name of a theme gradient. */
+export default function GradientScreen({
+  gradient,
+  hasStars = false,
+  ...scrollScreenProps
+}) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <LinearGradient
+      colors={colors[gradient]}
+      style={[styles.screen, { paddingTop: insets.top }]}
+    >
+      {hasStars && <Stars height={260} />}
+      <ScrollScreen {...scrollScreenProps} />
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,0 +1,43 @@
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SCREEN_MARGIN } from "~/theme/metrics";
+
+/** Scrolling content above an optional fixed footer, both clear of the home indicator. */
+export default function ScrollScreen({
+  footer,
+  contentStyle,
+  scrollRef,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const bottomInset = { paddingBottom: insets.bottom + SCREEN_MARGIN };
+  return (
+    <View style={styles.screen}>
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          styles.content,
+          !footer && bottomInset,
+          contentStyle,
+        ]}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={[styles.footer, bottomInset]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  content: {
+    flexGrow: 1,
+    gap: 10,
+    paddingHorizontal: SCREEN_MARGIN,
+    paddingTop: 12,
+    paddingBottom: 4,
+  },
+  footer: { gap: 4, paddingHorizontal: SCREEN_MARGIN, paddingTop: 8 },
+});

@@ -1,0 +1,91 @@
+import { FlatList, StyleSheet, View } from "react-native";
+
+import EmptyState from "~/components/EmptyState";
+import FloatingButton from "~/components/FloatingButton";
+import PlantImage from "~/components/PlantImage";
+import NotificationPermissionBanner from "~/containers/NotificationPermissionBanner";
+import { isStandardAlarm } from "~/domain/alarms/alarmModel";
+import useAppStore from "~/hooks/useAppStore";
+import { FLOATING_BUTTON_INSET, SCREEN_MARGIN } from "~/theme/metrics";
+
+import AlarmRow from "./AlarmRow";
+import MissedAlarmBanner from "./MissedAlarmBanner";
+import NextAlarmSummary from "./NextAlarmSummary";
+import SkyBackdrop from "./SkyBackdrop";
+import SnoozeBanners from "./SnoozeBanners";
+
+function selectListedAlarms({ data }) {
+  return data.alarms
+    .filter(isStandardAlarm)
+    .sort((first, second) => first.time.localeCompare(second.time));
+}
+
+function renderAlarm({ item }) {
+  return (
+    <View style={styles.section}>
+      <AlarmRow alarm={item} />
+    </View>
+  );
+}
+
+function renderEmptyArtwork(size) {
+  return (
+    <PlantImage
+      seedId="sunflower"
+      potId="alarm-clock"
+      stage="sprout"
+      height={size * 0.78}
+      isCropped
+    />
+  );
+}
+
+export default function AlarmList({ navigation }) {
+  const alarms = useAppStore(selectListedAlarms);
+  const hasAlarms = alarms.length > 0;
+  const addAction = {
+    label: "Add alarm",
+    onPress: () => navigation.navigate("AlarmEditor"),
+  };
+
+  return (
+    <>
+      <FlatList
+        data={alarms}
+        renderItem={renderAlarm}
+        initialNumToRender={6}
+        contentContainerStyle={[
+          styles.list,
+          hasAlarms && styles.listWithButton,
+        ]}
+        ListHeaderComponent={
+          <>
+            <SkyBackdrop>
+              <NextAlarmSummary hasAlarms={hasAlarms} />
+            </SkyBackdrop>
+            <View style={styles.section}>
+              <SnoozeBanners />
+              {hasAlarms && <NotificationPermissionBanner />}
+              <MissedAlarmBanner />
+            </View>
+          </>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            renderArtwork={renderEmptyArtwork}
+            title="No alarms yet"
+            message="Solve a short task to stop each alarm, and earn coins for your greenhouse."
+            action={addAction}
+          />
+        }
+      />
+      {hasAlarms && <FloatingButton {...addAction} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, gap: 12 },
+  listWithButton: { paddingBottom: FLOATING_BUTTON_INSET },
+  section: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
+});
