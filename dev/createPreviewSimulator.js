@@ -1,0 +1,44 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+
+import { SECOND_MS } from "~/lib/time";
+import createAudio from "~/services/audio/createAudio";
+import createRandom from "~/services/random/createRandom";
+import createSimulator from "~test/fakes/createSimulator";
+
+import createScenarioEntries from "./sampleData/createScenarioEntries";
+
+/** A browser refuses to play audio until the user has interacted with the page. */
+function createBrowserAudio() {
+  const audio = createAudio();
+  const playIfAllowed = async (ringtoneId) => {
+    if (navigator.userActivation.hasBeenActive) {
+      await audio.playRingtone(ringtoneId);
+    }
+  };
+  return { ...audio, playRingtone: playIfAllowed };
+}
+
+/** docs/development.md lists the URL parameters. */
+export default function createPreviewSimulator(searchParams) {
+  const now = new Date(searchParams.get("now") ?? Date.now());
+  const scenario = searchParams.get("scenario");
+  const simulator = createSimulator({
+    now,
+    isClockRunning: true,
+    platform: searchParams.get("platform") ?? "android",
+    calendarPreferences: {
+      uses24HourClock: searchParams.get("clock") !== "12",
+      firstWeekday: 1,
+    },
+    outputAudio: createBrowserAudio(),
+    // A scenario lives in the fake storage, so it never overwrites the preview's own data.
+    storageEntries: scenario ? createScenarioEntries(scenario, now) : undefined,
+    serviceOverrides: {
+      random: createRandom(),
+      ...(!scenario && { storage: AsyncStorage }),
+    },
+  });
+
+  setInterval(() => simulator.advanceTime(0), SECOND_MS);
+  return simulator;
+}

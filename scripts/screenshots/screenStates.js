@@ -1,0 +1,4 @@
+/** Each state has URL parameters of the preview, and prepare(page), which navigates to it. */
+module.exports = {
+  ...require("./alarmStates"),
+};

@@ -1,0 +1,1 @@
+module.exports = { testTimeout: 180_000, transform: {}, maxWorkers: 1 };
