@@ -1,6 +1,7 @@
 import createTaskQueue from "~/lib/createTaskQueue";
 import { SECOND_MS } from "~/lib/time";
 import createAppStore from "~/stores/createAppStore";
+import createLocationSynchronizers from "~/sync/createLocationSynchronizers";
 import createNotificationSynchronizer from "~/sync/createNotificationSynchronizer";
 import createRingingSynchronizers from "~/sync/createRingingSynchronizers";
 
@@ -11,30 +12,42 @@ const RETRY_INTERVAL_MS = 15 * SECOND_MS;
  * the device in sync. A headless background task needs only this; AppRoot renders it.
  */
 export default function createApp(services) {
-  const { appState, clock, notifier } = services;
+  const { appState, clock, location, notifier } = services;
+  const eventQueue = createTaskQueue();
   const storageQueue = createTaskQueue();
   const store = createAppStore(services, storageQueue);
   const actions = store.getState();
   const synchronizers = [
     createNotificationSynchronizer(store, services),
     ...createRingingSynchronizers(store, services),
+    ...createLocationSynchronizers(store, services),
   ];
-  const queues = [storageQueue, ...synchronizers.map(({ queue }) => queue)];
+  const queues = [
+    eventQueue,
+    storageQueue,
+    ...synchronizers.map(({ queue }) => queue),
+  ];
+  const isHydrated = () => store.getState().hydrationStatus === "ready";
   let lastRetryTime = clock.getNow();
 
   function requestSync() {
-    if (store.getState().hydrationStatus === "ready") {
+    if (isHydrated()) {
       synchronizers.forEach((synchronizer) => synchronizer.requestSync());
     }
   }
 
-  async function waitForQueues() {
+  async function waitUntilIdle() {
     while (!queues.every((queue) => queue.isIdle())) {
       await Promise.all(queues.map((queue) => queue.waitForTasks()));
     }
   }
 
-  /** Reads the device and the clock again. Resolves when storage and device are up to date. */
+  /** Resolves when storage and device reflect the event; the system may then end the process. */
+  async function processEvent(applyEvent) {
+    await eventQueue.enqueue(applyEvent);
+    await waitUntilIdle();
+  }
+
   async function refreshApp() {
     await actions.refreshDeviceStatus();
     await actions.hydrateData();
@@ -42,7 +55,6 @@ export default function createApp(services) {
     actions.persistData();
     synchronizers.forEach((synchronizer) => synchronizer.invalidateTarget());
     requestSync();
-    await waitForQueues();
   }
 
   function handleTick() {
@@ -58,22 +70,42 @@ export default function createApp(services) {
     // Reconcile first, so that a run that timed out in the background makes no sound.
     actions.reconcileWithClock();
     actions.setAppActive(isAppActive);
-    return refreshApp();
+    return processEvent(refreshApp);
   }
 
+  function handleNotificationTap({ goalId = null }) {
+    actions.setRequestedGoalId(goalId);
+    return processEvent(refreshApp);
+  }
+
+  function createLocationHandler(reportEvent) {
+    return (event) =>
+      processEvent(async () => {
+        // A read can fail on a locked iPhone and succeed at the next event.
+        if (!isHydrated()) {
+          await refreshApp();
+        }
+        reportEvent(event);
+      });
+  }
+
+  eventQueue.enqueue(refreshApp);
   const unsubscribeFunctions = [
     store.subscribe(requestSync),
     clock.onTick(handleTick),
     appState.onChange(handleAppStateChange),
-    notifier.onDelivery(refreshApp),
-    notifier.onTap(refreshApp),
+    notifier.onDelivery(() => processEvent(refreshApp)),
+    notifier.onTap(handleNotificationTap),
+    location.onPositions(createLocationHandler(actions.reportPositions)),
+    location.onGeofenceEvent(
+      createLocationHandler(actions.reportGeofenceEvent),
+    ),
   ];
-  const startup = refreshApp();
 
   return {
     store,
     services,
-    waitUntilIdle: () => startup.then(waitForQueues),
+    waitUntilIdle,
     stopListening: () =>
       unsubscribeFunctions.forEach((unsubscribe) => unsubscribe()),
   };

@@ -67,3 +67,13 @@ export function formatRelativeDay(instant, now) {
     `${moment(instant).format("ddd")} ${formatDate(instant, now)}`
   );
 }
+
+/** Returns "450 m", "1.25 km" or "12 km". */
+export function formatDistance(distanceM) {
+  const roundedM = Math.round(distanceM / 10) * 10;
+  if (roundedM < 1000) {
+    return `${roundedM} m`;
+  }
+  const stepM = roundedM < 10_000 ? 50 : 1000;
+  return `${formatNumber((Math.round(distanceM / stepM) * stepM) / 1000)} km`;
+}

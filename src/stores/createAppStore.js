@@ -5,6 +5,8 @@ import reconcileData from "~/domain/reconcileData";
 
 import createAlarmSlice from "./createAlarmSlice";
 import createDeviceSlice from "./createDeviceSlice";
+import createGeoAlarmSlice from "./createGeoAlarmSlice";
+import createGoalSlice from "./createGoalSlice";
 import createPersistenceSlice from "./createPersistenceSlice";
 import createSettingsSlice from "./createSettingsSlice";
 import createUiSlice from "./createUiSlice";
@@ -16,6 +18,7 @@ export default function createAppStore(services, storageQueue) {
       return {
         now: services.clock.getNow(),
         createId: services.random.createId,
+        motion: get().motion,
       };
     }
 
@@ -65,6 +68,8 @@ export default function createAppStore(services, storageQueue) {
       ...createDeviceSlice(dependencies),
       ...createUiSlice(dependencies),
       ...createAlarmSlice(dependencies),
+      ...createGeoAlarmSlice(dependencies),
+      ...createGoalSlice(dependencies),
       ...createWalletSlice(dependencies),
       ...createSettingsSlice(dependencies),
     };

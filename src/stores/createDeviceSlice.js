@@ -2,11 +2,13 @@ import logError from "~/lib/logError";
 
 /** What the app last read from the device. It is not persisted. */
 export default function createDeviceSlice({ set, get, services }) {
-  const { appState, device, notifier } = services;
+  const { appState, device, diagnostics, location, notifier } = services;
 
   const statusReaders = {
     calendarPreferences: device.getCalendarPreferences,
     notificationPermission: notifier.getPermission,
+    locationPermission: location.getPermission,
+    deviceConditions: diagnostics.getConditions,
   };
 
   async function refreshField([fieldName, readValue]) {
@@ -35,6 +37,13 @@ export default function createDeviceSlice({ set, get, services }) {
     isAppActive: appState.isActive(),
     calendarPreferences: device.getCalendarPreferences(),
     notificationPermission: { isGranted: false, canAskAgain: true },
+    locationPermission: {
+      access: "denied",
+      canAskAgain: true,
+      isPrecise: true,
+      isServiceEnabled: true,
+    },
+    deviceConditions: {},
     hasSchedulingFailed: false,
 
     setSchedulingFailed(hasSchedulingFailed) {
@@ -53,6 +62,15 @@ export default function createDeviceSlice({ set, get, services }) {
     refreshDeviceStatus: () =>
       Promise.all(Object.entries(statusReaders).map(refreshField)),
     openSystemSettings: createDeviceRequest(() => device.openSettings()),
+    fixDeviceCondition: createDeviceRequest((conditionId) =>
+      diagnostics.fixCondition(conditionId),
+    ),
+    /** Requests the next level of access: foreground first, then background. */
+    requestLocationPermission: createDeviceRequest(() =>
+      get().locationPermission.access === "denied"
+        ? location.requestForegroundPermission()
+        : location.requestBackgroundPermission(),
+    ),
     requestNotificationPermission: createDeviceRequest(() =>
       get().notificationPermission.canAskAgain
         ? notifier.requestPermission()

@@ -2,6 +2,11 @@ import createFakeAppState from "./appState";
 import createFakeAudio from "./audio";
 import createFakeClock from "./clock";
 import createFakeDevice from "./device";
+import createFakeDiagnostics from "./diagnostics";
+import createFakeFiles from "./files";
+import createFakeGeocoder from "./geocoder";
+import createFakeLocation from "./location";
+import createFakeNetwork from "./network";
 import createFakeNotifier from "./notifier";
 import createFakeRandom from "./random";
 import createFakeStorage from "./storage";
@@ -27,11 +32,20 @@ export default function createFakeServices({
     audio: createFakeAudio(outputAudio),
     clock,
     device: createFakeDevice({ platform, calendarPreferences }),
+    diagnostics: createFakeDiagnostics({ platform }),
+    files: createFakeFiles(),
+    geocoder: createFakeGeocoder(),
+    location: createFakeLocation({
+      ...system,
+      permission: permissions.location,
+    }),
+    network: createFakeNetwork(),
     notifier: createFakeNotifier({
       ...system,
       permission: permissions.notifications,
     }),
     random: createFakeRandom(seed),
     storage: createFakeStorage({ platform, entries: storageEntries }),
+    TileMap: null,
   };
 }

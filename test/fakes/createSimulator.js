@@ -14,7 +14,16 @@ export default function createSimulator({ serviceOverrides, ...options }) {
     ...createFakeServices({ ...options, startProcess }),
     ...serviceOverrides,
   };
-  const { appState, audio, clock, device, notifier } = services;
+  const {
+    appState,
+    audio,
+    clock,
+    device,
+    diagnostics,
+    location,
+    network,
+    notifier,
+  } = services;
   const changeEmitter = createEmitter();
   let app = null;
   let hasUi = false;
@@ -35,6 +44,7 @@ export default function createSimulator({ serviceOverrides, ...options }) {
     app?.stopListening();
     app = null;
     hasUi = false;
+    location.controls.handleProcessEnd();
     device.setVibrating(false);
     await device.setKeepAwake(false);
     await audio.stopPlayback();
@@ -53,6 +63,7 @@ export default function createSimulator({ serviceOverrides, ...options }) {
       await notifier.controls.deliverNotification(notification);
     }
     clock.controls.setTime(targetTime);
+    await location.controls.handleTimeChange();
     // JavaScript timers do not run in the background.
     if (appState.isActive()) {
       await clock.controls.emitTick();
@@ -80,7 +91,20 @@ export default function createSimulator({ serviceOverrides, ...options }) {
         if (permissions.notifications) {
           notifier.controls.setPermission(permissions.notifications);
         }
+        if (permissions.location) {
+          location.controls.setPermission(permissions.location);
+        }
       }),
+    setLocationStatus: (changes) =>
+      changeSystemSetting(() => location.controls.updateStatus(changes)),
+    setConditions: (changes) =>
+      changeSystemSetting(() => diagnostics.controls.updateConditions(changes)),
+    setOnline: network.controls.setOnline,
+    async setPosition(position) {
+      location.controls.setDevicePosition(position);
+      await location.controls.emitPosition();
+      await location.controls.checkGeofences();
+    },
     tapNotification: (id) => notifier.controls.tapNotification(id, launchApp),
   };
 

@@ -1,5 +1,7 @@
 import { getUpcomingAlarms } from "~/domain/alarms/pendingOccurrences";
 import { isRunOpen } from "~/domain/alarms/runModel";
+import { getDeadlineArrivals } from "~/domain/geoAlarms/arrivals";
+import { isGoalActive } from "~/domain/goals/goalModel";
 import { sortBy } from "~/lib/collections";
 
 import {
@@ -8,6 +10,11 @@ import {
   createRunNotifications,
   markLastOccurrences,
 } from "./alarmNotifications";
+import {
+  createArrivalNotification,
+  createArrivalReminders,
+} from "./arrivalNotifications";
+import createGoalNotifications from "./createGoalNotifications";
 
 const ADVANCE_REMINDER_ALARM_COUNT = 3;
 
@@ -40,11 +47,21 @@ export default function planNotifications(
     .filter(isRunOpen)
     .flatMap((run) => createRunNotifications(run, data.settings));
 
+  const arrivalReminders = data.arrivals
+    .map((arrival) => createArrivalNotification(arrival, data.settings))
+    .flatMap(createArrivalReminders);
+  const arrivalDeadlines = getDeadlineArrivals(data.geoAlarms).map((arrival) =>
+    createArrivalNotification(arrival, data.settings),
+  );
+  const goalNotifications = data.goals
+    .filter(isGoalActive)
+    .flatMap(createGoalNotifications);
+
   const priorityGroups = [
-    runNotifications,
-    nextOccurrences,
-    advanceReminders,
-    laterOccurrences,
+    [...runNotifications, ...arrivalReminders],
+    [...nextOccurrences, ...arrivalDeadlines],
+    [...advanceReminders, ...arrivalDeadlines.flatMap(createArrivalReminders)],
+    [...laterOccurrences, ...goalNotifications],
   ];
   const plan = priorityGroups
     .flatMap((group) => sortBy(group, getFireTime))

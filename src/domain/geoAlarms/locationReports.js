@@ -1,0 +1,146 @@
+import { findById, updateById } from "~/lib/collections";
+import { getElapsedMs, MINUTE_MS, SECOND_MS } from "~/lib/time";
+
+import { addArrival, createArrival } from "./arrivals";
+import {
+  doesSegmentCrossCircle,
+  getDistanceM,
+  isInsideCircle,
+} from "./geometry";
+import { findUsablePosition, isAccurateEnough } from "./motion";
+
+const INITIAL_REPORT_WINDOW_MS = 30 * SECOND_MS;
+const MAX_SEGMENT_DURATION_MS = MINUTE_MS;
+const EXIT_MARGIN_M = 150;
+const GEOFENCE_LATENCY_MS = 10 * MINUTE_MS;
+const OVERRULING_POSITION_MAX_AGE_MS = 15 * SECOND_MS;
+
+function isWithinDuration(isoString, now, durationMs) {
+  return (
+    isoString !== null && Math.abs(getElapsedMs(isoString, now)) <= durationMs
+  );
+}
+
+// Positions arrive every few seconds; one that changes nothing must not cause a write.
+function updateGeoAlarm(data, geoAlarm, changes) {
+  const hasChanged = Object.entries(changes).some(
+    ([key, value]) => geoAlarm[key] !== value,
+  );
+  return hasChanged
+    ? { ...data, geoAlarms: updateById(data.geoAlarms, geoAlarm.id, changes) }
+    : data;
+}
+
+function reportInside(data, geoAlarm, { now, createId }) {
+  if (geoAlarm.state !== "armed") {
+    return updateGeoAlarm(data, geoAlarm, { hasDeferredExit: false });
+  }
+  if (
+    !geoAlarm.isInitialStateKnown &&
+    isWithinDuration(geoAlarm.armedAt, now, INITIAL_REPORT_WINDOW_MS)
+  ) {
+    return updateGeoAlarm(data, geoAlarm, {
+      state: "awaitingExit",
+      isInitialStateKnown: true,
+    });
+  }
+  const trigger = {
+    id: createId(),
+    cause: "entry",
+    arrivedAt: now.toISOString(),
+  };
+  return addArrival(data, createArrival(geoAlarm, trigger));
+}
+
+function reportOutside(data, geoAlarm) {
+  return updateGeoAlarm(data, geoAlarm, {
+    state: "armed",
+    isInitialStateKnown: true,
+    hasDeferredExit: false,
+  });
+}
+
+// The first position after tracking starts can be the system's cached one, of any age.
+function predatesArming(position, { armedAt }, now) {
+  return (
+    Date.parse(armedAt) <= now &&
+    getElapsedMs(position.at, armedAt) > MAX_SEGMENT_DURATION_MS
+  );
+}
+
+function hasPassedThrough(position, geoAlarm, motion) {
+  const previousPosition = findUsablePosition(
+    motion,
+    geoAlarm,
+    position.at,
+    MAX_SEGMENT_DURATION_MS,
+  );
+  return (
+    geoAlarm.state === "armed" &&
+    previousPosition !== undefined &&
+    !isInsideCircle(previousPosition, geoAlarm) &&
+    doesSegmentCrossCircle(previousPosition, position, geoAlarm)
+  );
+}
+
+function applyPositionToAlarm(data, geoAlarm, position, context) {
+  if (
+    !isAccurateEnough(position, geoAlarm) ||
+    predatesArming(position, geoAlarm, context.now)
+  ) {
+    return data;
+  }
+  const distanceM = getDistanceM(position, geoAlarm);
+  if (
+    distanceM <= geoAlarm.radiusM ||
+    hasPassedThrough(position, geoAlarm, context.motion)
+  ) {
+    return reportInside(data, geoAlarm, context);
+  }
+  if (distanceM > geoAlarm.radiusM + EXIT_MARGIN_M) {
+    return reportOutside(data, geoAlarm);
+  }
+  return updateGeoAlarm(data, geoAlarm, { isInitialStateKnown: true });
+}
+
+/** context.motion holds the positions before position. */
+export function applyPosition(data, position, context) {
+  return data.geoAlarms
+    .filter(({ enabled }) => enabled)
+    .reduce(
+      (nextData, geoAlarm) =>
+        applyPositionToAlarm(nextData, geoAlarm, position, context),
+      data,
+    );
+}
+
+/** A geofence event reports a state, not a transition, and can be minutes late. */
+export function applyGeofenceEvent(data, { geoAlarmId, isInside }, context) {
+  const { now, motion } = context;
+  const geoAlarm = findById(data.geoAlarms, geoAlarmId);
+  if (!geoAlarm?.enabled) {
+    return data;
+  }
+  if (
+    findUsablePosition(motion, geoAlarm, now, OVERRULING_POSITION_MAX_AGE_MS)
+  ) {
+    return data;
+  }
+  // Soon after an entry the event may predate it. An exit is remembered instead of applied:
+  // without positions it is the only evidence that the next entry is a new one.
+  const isTriggerCurrent = geoAlarm.lastTriggeredAt >= geoAlarm.armedAt;
+  if (
+    isTriggerCurrent &&
+    isWithinDuration(geoAlarm.lastTriggeredAt, now, GEOFENCE_LATENCY_MS)
+  ) {
+    return updateGeoAlarm(data, geoAlarm, { hasDeferredExit: !isInside });
+  }
+  if (!isInside) {
+    return reportOutside(data, geoAlarm);
+  }
+  return reportInside(
+    data,
+    geoAlarm.hasDeferredExit ? { ...geoAlarm, state: "armed" } : geoAlarm,
+    context,
+  );
+}

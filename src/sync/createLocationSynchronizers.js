@@ -1,0 +1,81 @@
+import getLocationStatus from "~/domain/geoAlarms/getLocationStatus";
+import getTrackingMode from "~/domain/geoAlarms/getTrackingMode";
+import { createArrivalNotification } from "~/domain/notifications/arrivalNotifications";
+
+import createSynchronizer from "./createSynchronizer";
+
+export default function createLocationSynchronizers(
+  store,
+  { clock, location, notifier },
+) {
+  // Monitoring stays registered while location is switched off, so it resumes without the app.
+  function getMonitoredAlarms() {
+    const { data, locationPermission } = store.getState();
+    return locationPermission.access === "always"
+      ? data.geoAlarms.filter(({ enabled }) => enabled)
+      : [];
+  }
+
+  function needsForegroundWatch() {
+    const { data, isAppActive, locationPermission, positionViewerCount } =
+      store.getState();
+    return (
+      isAppActive &&
+      getLocationStatus(locationPermission) !== "inactive" &&
+      (positionViewerCount > 0 ||
+        (locationPermission.access === "whenInUse" &&
+          data.geoAlarms.some(({ enabled }) => enabled)))
+    );
+  }
+
+  async function announceArrivals(arrivals) {
+    for (const arrival of arrivals) {
+      const { data, isAppActive, markArrivalAnnounced } = store.getState();
+      const { payload } = createArrivalNotification(arrival, data.settings);
+      // An active app rings by itself.
+      await notifier.presentNotification(
+        isAppActive ? { ...payload, sound: "none", ringtoneId: null } : payload,
+      );
+      markArrivalAnnounced(arrival.id);
+    }
+  }
+
+  return [
+    createSynchronizer({
+      name: "announceArrivals",
+      getTarget: () =>
+        store
+          .getState()
+          .data.arrivals.filter(
+            ({ isAnnounced, isSilent }) => !isAnnounced && !isSilent,
+          ),
+      applyTarget: announceArrivals,
+    }),
+    createSynchronizer({
+      name: "syncGeofences",
+      getTarget: () =>
+        getMonitoredAlarms().map(({ id, lat, lng, radiusM }) => ({
+          id,
+          lat,
+          lng,
+          radiusM,
+        })),
+      applyTarget: (regions) => location.setGeofences(regions),
+    }),
+    createSynchronizer({
+      name: "syncTrackingMode",
+      getTarget: () =>
+        getTrackingMode(
+          getMonitoredAlarms(),
+          store.getState().motion,
+          clock.getNow(),
+        ),
+      applyTarget: (mode) => location.setTrackingMode(mode),
+    }),
+    createSynchronizer({
+      name: "syncForegroundWatch",
+      getTarget: needsForegroundWatch,
+      applyTarget: (isWatching) => location.setForegroundWatch(isWatching),
+    }),
+  ];
+}
