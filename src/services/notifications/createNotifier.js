@@ -1,144 +1,98 @@
-import * as Notifications from "expo-notifications";
+import {
+  getPermissionsAsync,
+  requestPermissionsAsync,
+} from "expo-notifications";
 import { Platform } from "react-native";
 
-import ringtones from "~/assets/ringtones/ringtones.json";
 import { getNotificationId } from "~/domain/notifications/notificationModel";
-import { findById } from "~/lib/collections";
+import { sortBy } from "~/lib/collections";
 
+import createExpoBackend from "./createExpoBackend";
 import PENDING_LIMITS from "./pendingLimits";
 
-const { AndroidAudioUsage, AndroidImportance, SchedulableTriggerInputTypes } =
-  Notifications;
+/** With ringingBackend, payloads with a ringtone go to it instead of expo-notifications. */
+export default function createNotifier({ ringingBackend } = {}) {
+  const expoBackend = createExpoBackend();
+  const backends = [expoBackend, ringingBackend].filter(Boolean);
+  let lastPermission = null;
 
-// While the app is active it rings by itself, so a notification with a ringtone is not shown.
-Notifications.setNotificationHandler({
-  async handleNotification({ request }) {
-    const { sound } = parseRequest(request).payload;
-    return {
-      shouldShowBanner: sound !== "ringtone",
-      shouldShowList: sound !== "ringtone",
-      shouldPlaySound: sound === "default",
-      shouldSetBadge: false,
-    };
-  },
-});
-
-// Listed triggers differ by platform, so the fire time travels in data.
-function parseRequest({ identifier, content }) {
-  return {
-    id: identifier,
-    at: content.data.at,
-    payload: JSON.parse(content.data.payload),
-  };
-}
-
-// A channel's sound is fixed at creation: a changed sound needs a new version suffix.
-async function createChannel({ sound, ringtoneId }) {
-  if (Platform.OS !== "android") {
-    return undefined;
+  function selectBackend({ sound }) {
+    return ringingBackend && sound === "ringtone"
+      ? ringingBackend
+      : expoBackend;
   }
-  const channelId = `${ringtoneId ?? sound}_v1`;
-  await Notifications.setNotificationChannelAsync(
-    channelId,
-    ringtoneId
-      ? {
-          name: `Alarms: ${findById(ringtones, ringtoneId).name}`,
-          importance: AndroidImportance.MAX,
-          sound: `${ringtoneId}.wav`,
-          audioAttributes: { usage: AndroidAudioUsage.ALARM },
-        }
-      : { name: "Reminders", importance: AndroidImportance.HIGH },
-  );
-  return channelId;
-}
 
-function createTrigger(at, payload, channelId) {
-  if (Platform.OS === "ios" && payload.followsLocalTime) {
-    return {
-      type: SchedulableTriggerInputTypes.CALENDAR,
-      year: at.getFullYear(),
-      month: at.getMonth() + 1,
-      day: at.getDate(),
-      hour: at.getHours(),
-      minute: at.getMinutes(),
-      second: at.getSeconds(),
-    };
+  // On Android, the field granted stays true while the app's notifications are switched off.
+  function storePermission({ status, canAskAgain }) {
+    lastPermission = { isGranted: status === "granted", canAskAgain };
+    return lastPermission;
   }
-  return { type: SchedulableTriggerInputTypes.DATE, date: at, channelId };
-}
 
-async function getPermission() {
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  return { isGranted: status === "granted", canAskAgain };
-}
-
-// Scheduling never checks the permission by itself.
-async function submitRequest(at, payload, getTrigger) {
-  if (!(await getPermission()).isGranted) {
-    return null;
+  async function getPermission() {
+    return storePermission(await getPermissionsAsync());
   }
-  return Notifications.scheduleNotificationAsync({
-    identifier: getNotificationId(payload),
-    content: {
-      title: payload.title,
-      body: payload.body,
-      sound: payload.ringtoneId
-        ? `${payload.ringtoneId}.wav`
-        : payload.sound === "default",
-      interruptionLevel: payload.ringtoneId ? "timeSensitive" : "active",
-      data: { at: at.toISOString(), payload: JSON.stringify(payload) },
-    },
-    trigger: getTrigger(await createChannel(payload)),
-  });
-}
 
-export default function createNotifier() {
+  // Neither library checks the permission when it schedules. The app calls getPermission
+  // on every resume and delivery, so reusing its result saves a native call per request.
+  async function hasPermission() {
+    return (lastPermission ?? (await getPermission())).isGranted;
+  }
+
+  async function mergeNotifications(listNotifications) {
+    const lists = await Promise.all(backends.map(listNotifications));
+    return sortBy(lists.flat(), ({ at }) => Date.parse(at));
+  }
+
+  function subscribeToBackends(subscribe) {
+    const unsubscribeFunctions = backends.map(subscribe);
+    return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
+  }
+
+  async function cancel(id) {
+    await Promise.all(
+      backends.map((backend) => backend.cancelNotification(id)),
+    );
+  }
+
   return {
     pendingLimit: PENDING_LIMITS[Platform.OS],
     getPermission,
-    requestPermission: () => Notifications.requestPermissionsAsync(),
+    async requestPermission() {
+      storePermission(await requestPermissionsAsync());
+    },
     async schedule(at, payload) {
-      return at > Date.now()
-        ? submitRequest(at, payload, (channelId) =>
-            createTrigger(at, payload, channelId),
-          )
-        : null;
+      if (!(await hasPermission()) || at <= Date.now()) {
+        return null;
+      }
+      const id = getNotificationId(payload);
+      const notification = { id, at: at.toISOString(), payload };
+      await selectBackend(payload).scheduleNotification(notification);
+      return id;
     },
-    presentNotification: (payload) =>
-      submitRequest(new Date(), payload, (channelId) =>
-        channelId ? { channelId } : null,
-      ),
-    cancel: Notifications.cancelScheduledNotificationAsync,
-    dismissNotification: Notifications.dismissNotificationAsync,
-    async getScheduledNotifications() {
-      return (await Notifications.getAllScheduledNotificationsAsync()).map(
-        parseRequest,
+    /** Replaces a scheduled notification with the same ID. */
+    async presentNotification(payload) {
+      if (!(await getPermission()).isGranted) {
+        return null;
+      }
+      const id = getNotificationId(payload);
+      const notification = { id, at: new Date().toISOString(), payload };
+      await cancel(id);
+      await selectBackend(payload).presentNotification(notification);
+      return id;
+    },
+    cancel,
+    async dismissNotification(id) {
+      await Promise.all(
+        backends.map((backend) => backend.dismissNotification(id)),
       );
     },
-    async getDeliveredNotifications() {
-      const notifications =
-        await Notifications.getPresentedNotificationsAsync();
-      return notifications.map(({ request }) => parseRequest(request));
-    },
-    onDelivery(handler) {
-      const subscription = Notifications.addNotificationReceivedListener(
-        ({ request }) => handler(parseRequest(request).payload),
-      );
-      return () => subscription.remove();
-    },
-    // A tap arrives as an event, as the last response, or as both.
-    onTap(handler) {
-      function handleResponse({ notification }) {
-        Notifications.clearLastNotificationResponse();
-        handler(parseRequest(notification.request).payload);
-      }
-      const subscription =
-        Notifications.addNotificationResponseReceivedListener(handleResponse);
-      const lastResponse = Notifications.getLastNotificationResponse();
-      if (lastResponse) {
-        handleResponse(lastResponse);
-      }
-      return () => subscription.remove();
-    },
+    getScheduledNotifications: () =>
+      mergeNotifications((backend) => backend.getScheduledNotifications()),
+    getDeliveredNotifications: () =>
+      mergeNotifications((backend) => backend.getDeliveredNotifications()),
+    onDelivery: (handler) =>
+      subscribeToBackends((backend) => backend.onDelivery(handler)),
+    onTap: (handler) =>
+      subscribeToBackends((backend) => backend.onTap(handler)),
   };
 }
