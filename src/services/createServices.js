@@ -1,19 +1,33 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
+import { Platform } from "react-native";
 
 import createAppState from "./appState/createAppState";
-import createAudio from "./audio/createAudio";
 import createClock from "./clock/createClock";
 import createDevice from "./device/createDevice";
-import createNotifier from "./notifications/createNotifier";
+import createFiles from "./files/createFiles";
+import createGeocoder from "./geocoding/createGeocoder";
+import createLocation from "./location/createLocation";
+import createNetwork from "./network/createNetwork";
 import createRandom from "./random/createRandom";
 
+// Not an import: the Android services load libraries that are not linked on iOS.
+const { default: createPlatformServices } =
+  Platform.OS === "android"
+    ? require("./createAndroidServices")
+    : require("./createIosServices");
+
 export default function createServices() {
+  const appState = createAppState();
+
   return {
-    appState: createAppState(),
-    audio: createAudio(),
+    ...createPlatformServices(),
+    appState,
     clock: createClock(),
     device: createDevice(),
-    notifier: createNotifier(),
+    files: createFiles(),
+    geocoder: createGeocoder(),
+    location: createLocation(appState),
+    network: createNetwork(),
     random: createRandom(),
     storage: AsyncStorage,
   };
