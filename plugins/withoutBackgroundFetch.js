@@ -1,0 +1,12 @@
+const { withInfoPlist } = require("expo/config-plugins");
+
+/** expo-task-manager always adds the background mode "fetch", which location tasks do not use. */
+module.exports = function withoutBackgroundFetch(config) {
+  return withInfoPlist(config, (modConfig) => {
+    const infoPlist = modConfig.modResults;
+    infoPlist.UIBackgroundModes = infoPlist.UIBackgroundModes.filter(
+      (mode) => mode !== "fetch",
+    );
+    return modConfig;
+  });
+};
