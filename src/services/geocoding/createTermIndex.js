@@ -1,8 +1,4 @@
-import {
-  decodePostingList,
-  decodeTermIndex,
-  encodeName,
-} from "./placeEncoding";
+import { decodeIntegers, decodeTermIndex, encodeName } from "./placeEncoding";
 
 // Sorts after every character of a percent-encoded term.
 const MAX_CHARACTER = "~";
@@ -40,7 +36,8 @@ export default function createTermIndex(encodedIndex) {
 
   return {
     terms,
-    getDocumentIds: (termId) => decodePostingList(postingLists[termId]),
+    getDocumentIds: (termIds) =>
+      termIds.flatMap((termId) => decodeIntegers(postingLists[termId])),
 
     findExactTermIds(term) {
       const encodedTerm = encodeName(term);
@@ -55,14 +52,16 @@ export default function createTermIndex(encodedIndex) {
       return Array.from({ length: end - start }, (_, index) => start + index);
     },
 
-    /** substring must be ASCII and not empty. */
-    findTermIdsBySubstring(substring) {
+    /** Matches substring, which must be ASCII and not empty, at maxIndex or earlier in a term. */
+    findTermIdsBySubstring(substring, maxIndex) {
       const termIds = [];
       let offset = joinedTerms.indexOf(substring);
       while (offset !== -1) {
-        const termId = findLowerBound(endOffsets, offset);
-        termIds.push(termId);
-        offset = joinedTerms.indexOf(substring, endOffsets[termId]);
+        const termOffset = joinedTerms.lastIndexOf(" ", offset) + 1;
+        if (offset - termOffset <= maxIndex) {
+          termIds.push(findLowerBound(endOffsets, offset));
+        }
+        offset = joinedTerms.indexOf(substring, offset + 1);
       }
       return termIds;
     },

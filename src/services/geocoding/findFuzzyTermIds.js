@@ -1,39 +1,45 @@
-import uFuzzy from "@leeoniya/ufuzzy";
+import SearchableMap from "minisearch/SearchableMap";
+
+import { createRange } from "../../lib/collections";
 
 // Shorter words are one edit away from too many terms.
-const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,30}$/;
+const CORRECTABLE_WORD_PATTERN = /^[a-z]{4,}$/;
 const MIN_FUZZY_PREFIX_LENGTH = 6;
 
-// By default uFuzzy requires an exact first letter and limits the edits of short words.
-const SINGLE_EDIT_RULES = {
-  intraSlice: [0, Infinity],
-  intraIns: 1,
-  intraSub: 1,
-  intraTrn: 1,
-  intraDel: 1,
-};
-const SINGLE_ERROR_MODE = 1;
-const STRICT_BOUNDARY = 2;
-const PREFIX_OPTIONS = {
-  intraMode: SINGLE_ERROR_MODE,
-  intraRules: () => SINGLE_EDIT_RULES,
-  interLft: STRICT_BOUNDARY,
-  // filter does not sort, and the default would construct an Intl.Collator at startup.
-  compare: () => 0,
-};
-
-const prefixMatcher = uFuzzy(PREFIX_OPTIONS);
-const wholeTermMatcher = uFuzzy({
-  ...PREFIX_OPTIONS,
-  interRgt: STRICT_BOUNDARY,
-});
-
-/** One edit leaves the text either before or after the middle letter of word intact. */
-function findCandidateTermIds(termIndex, word) {
-  const middle = Math.floor((word.length - 1) / 2);
+/** One insertion, deletion or substitution leaves half of word intact. */
+function findCandidateTerms(termIndex, word) {
+  const head = word.slice(0, Math.floor(word.length / 2));
+  const tail = word.slice(head.length);
   return termIndex
-    .findTermIdsByPrefix(word.slice(0, middle))
-    .concat(termIndex.findTermIdsBySubstring(word.slice(middle + 1)));
+    .findTermIdsByPrefix(head)
+    .concat(termIndex.findTermIdsBySubstring(tail, head.length + 1))
+    .map((termId) => termIndex.terms[termId]);
+}
+
+function getTranspositions(word) {
+  return createRange(word.length - 1).map(
+    (index) =>
+      word.slice(0, index) +
+      word[index + 1] +
+      word[index] +
+      word.slice(index + 2),
+  );
+}
+
+/** Returns the terms, or with allowsPrefix their prefixes, whose length is length ± 1. */
+function getComparableStrings(terms, length, allowsPrefix) {
+  return allowsPrefix
+    ? [length - 1, length, length + 1].flatMap((end) =>
+        terms.map((term) => term.slice(0, end)),
+      )
+    : terms.filter((term) => Math.abs(term.length - length) <= 1);
+}
+
+function findCorrections(candidates, word) {
+  const candidateMap = new SearchableMap();
+  new Set(candidates).forEach((candidate) => candidateMap.set(candidate, true));
+  // fuzzyGet uses the Levenshtein distance, in which a transposition is two edits.
+  return [...candidateMap.fuzzyGet(word, 1).keys(), ...getTranspositions(word)];
 }
 
 /** Returns the terms that equal word, and those that start with it, after at most one edit. */
@@ -41,11 +47,19 @@ export default function findFuzzyTermIds(termIndex, word) {
   if (!CORRECTABLE_WORD_PATTERN.test(word)) {
     return { wholeTermIds: [], prefixTermIds: [] };
   }
-  const { terms } = termIndex;
-  const candidateIds = findCandidateTermIds(termIndex, word);
-  const prefixTermIds = prefixMatcher.filter(terms, word, candidateIds);
+  const allowsPrefix = word.length >= MIN_FUZZY_PREFIX_LENGTH;
+  const terms = findCandidateTerms(termIndex, word);
+  const corrections = findCorrections(
+    getComparableStrings(terms, word.length, allowsPrefix),
+    word,
+  );
+  const collectTermIds = (findTermIds) => [
+    ...new Set(corrections.flatMap(findTermIds)),
+  ];
   return {
-    wholeTermIds: wholeTermMatcher.filter(terms, word, prefixTermIds),
-    prefixTermIds: word.length >= MIN_FUZZY_PREFIX_LENGTH ? prefixTermIds : [],
+    wholeTermIds: collectTermIds(termIndex.findExactTermIds),
+    prefixTermIds: allowsPrefix
+      ? collectTermIds(termIndex.findTermIdsByPrefix)
+      : [],
   };
 }

@@ -1,5 +1,5 @@
 import createTermIndex from "./createTermIndex";
-import { decodeCoordinate, decodeName } from "./placeEncoding";
+import { createCoordinateReader, decodeName } from "./placeEncoding";
 
 /** Rows are grouped by region, so the list stores only the row count of each region. */
 function getRegionIds(regionRowCounts, rowCount) {
@@ -16,15 +16,18 @@ function createPlaceList(columns) {
   const names = columns.names.split("\n");
   const regions = columns.regions.split("\n");
   const regionIds = getRegionIds(columns.regionRowCounts, names.length);
+  const getLatitude = createCoordinateReader(columns.latitudes);
+  const getLongitude = createCoordinateReader(columns.longitudes);
 
   const getName = (rowId) => decodeName(names[rowId]);
   const getPosition = (rowId) => ({
-    lat: decodeCoordinate(columns.latitudes[rowId]),
-    lng: decodeCoordinate(columns.longitudes[rowId]),
+    lat: getLatitude(rowId),
+    lng: getLongitude(rowId),
   });
 
   return {
     kind: columns.kind,
+    rowCount: names.length,
     nameIndex: createTermIndex(columns.nameTerms),
     regionIndex: createTermIndex(columns.regionTerms),
     regionIds,

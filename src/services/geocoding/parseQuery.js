@@ -2,9 +2,10 @@ import { tokenizeText } from "./tokenizer";
 
 const MAX_TEXT_LENGTH = 200;
 const MAX_WORD_COUNT = 8;
+const MAX_WORD_LENGTH = 30;
 const MIN_KIND_PREFIX_LENGTH = 3;
 const MIN_INNER_PREFIX_LENGTH = 3;
-const OPTIONAL_WORD_WEIGHT = 0.35;
+const OPTIONAL_WORD_WEIGHT = 0.5;
 const SINGLE_CHARACTER_PATTERN = /^[a-z0-9]$/;
 
 /** Returns terms[index] joined to each neighbor: "alexander platz" is "Alexanderplatz". */
@@ -17,10 +18,9 @@ function getCompounds(terms, index) {
 
 /** Returns the words of text with their matching rules, or [] if it is too short to search. */
 export default function parseQuery(text, vocabulary) {
-  const terms = tokenizeText(text.trim().slice(0, MAX_TEXT_LENGTH)).slice(
-    0,
-    MAX_WORD_COUNT,
-  );
+  const terms = tokenizeText(text.trim().slice(0, MAX_TEXT_LENGTH))
+    .slice(0, MAX_WORD_COUNT)
+    .map((term) => term.slice(0, MAX_WORD_LENGTH));
   const isSingleCharacter = (term) => SINGLE_CHARACTER_PATTERN.test(term);
   const isSpecific = (term) =>
     !isSingleCharacter(term) && !vocabulary.isGeneric(term);

@@ -1,14 +1,59 @@
 // Encodings of the built place lists, chosen for their size in Hermes bytecode.
 
 const COORDINATE_SCALE = 10_000;
-const RADIX = 36;
+const PREFIX_LENGTH_RADIX = 36;
+// The 92 characters from "#" to "~": 46 final digits, then 46 digits with a continuation.
+const VARINT_RADIX = 46;
+const FINAL_DIGIT_CODE = 35;
+const CONTINUED_DIGIT_CODE = FINAL_DIGIT_CODE + VARINT_RADIX;
 
-export function encodeCoordinate(degrees) {
-  return Math.round(degrees * COORDINATE_SCALE);
+/** Zigzag variable-length integer, least significant digit first. */
+function encodeVarint(integer) {
+  const charCodes = [];
+  let value = (integer << 1) ^ (integer >> 31);
+  while (value >= VARINT_RADIX) {
+    charCodes.push(CONTINUED_DIGIT_CODE + (value % VARINT_RADIX));
+    value = Math.floor(value / VARINT_RADIX);
+  }
+  return String.fromCharCode(...charCodes, FINAL_DIGIT_CODE + value);
 }
 
-export function decodeCoordinate(integer) {
-  return integer / COORDINATE_SCALE;
+/** Stores the difference of each integer from the previous one, as ASCII without spaces. */
+export function encodeIntegers(integers) {
+  return integers
+    .map((integer, index) => encodeVarint(integer - (integers[index - 1] ?? 0)))
+    .join("");
+}
+
+export function decodeIntegers(text) {
+  const integers = [];
+  let integer = 0;
+  let value = 0;
+  let multiplier = 1;
+  for (let index = 0; index < text.length; index += 1) {
+    const charCode = text.charCodeAt(index);
+    value += ((charCode - FINAL_DIGIT_CODE) % VARINT_RADIX) * multiplier;
+    multiplier *= VARINT_RADIX;
+    if (charCode < CONTINUED_DIGIT_CODE) {
+      integer += (value >> 1) ^ -(value & 1);
+      integers.push(integer);
+      value = 0;
+      multiplier = 1;
+    }
+  }
+  return integers;
+}
+
+export function encodeCoordinates(coordinates) {
+  return encodeIntegers(
+    coordinates.map((degrees) => Math.round(degrees * COORDINATE_SCALE)),
+  );
+}
+
+/** Returns a function from index to degrees. */
+export function createCoordinateReader(text) {
+  const integers = decodeIntegers(text);
+  return (index) => integers[index] / COORDINATE_SCALE;
 }
 
 /** Hermes stores a whole string as UTF-16 if one of its characters is not ASCII. */
@@ -21,7 +66,7 @@ export function decodeName(encodedName) {
 }
 
 function getSharedPrefixLength(term, previousTerm) {
-  const maxLength = Math.min(term.length, RADIX - 1);
+  const maxLength = Math.min(term.length, PREFIX_LENGTH_RADIX - 1);
   let length = 0;
   while (length < maxLength && term[length] === previousTerm[length]) {
     length += 1;
@@ -34,7 +79,7 @@ function encodeTerms(sortedTerms) {
   return sortedTerms
     .map((term, index) => {
       const length = getSharedPrefixLength(term, sortedTerms[index - 1] ?? "");
-      return length.toString(RADIX) + term.slice(length);
+      return length.toString(PREFIX_LENGTH_RADIX) + term.slice(length);
     })
     .join(" ");
 }
@@ -42,23 +87,9 @@ function encodeTerms(sortedTerms) {
 function decodeTerms(text) {
   let term = "";
   return text.split(" ").map((entry) => {
-    term = term.slice(0, parseInt(entry[0], RADIX)) + entry.slice(1);
+    term =
+      term.slice(0, parseInt(entry[0], PREFIX_LENGTH_RADIX)) + entry.slice(1);
     return term;
-  });
-}
-
-/** Delta coding: [10, 12, 47] becomes "a,2,z". */
-function encodePostingList(sortedIds) {
-  return sortedIds
-    .map((id, index) => (id - (sortedIds[index - 1] ?? 0)).toString(RADIX))
-    .join(",");
-}
-
-export function decodePostingList(text) {
-  let id = 0;
-  return text.split(",").map((delta) => {
-    id += parseInt(delta, RADIX);
-    return id;
   });
 }
 
@@ -74,12 +105,12 @@ export function encodeTermIndex(documents) {
   return {
     terms: encodeTerms(sortedTerms),
     postingLists: sortedTerms
-      .map((term) => encodePostingList(idsByTerm.get(term)))
+      .map((term) => encodeIntegers(idsByTerm.get(term)))
       .join(" "),
   };
 }
 
-/** Returns parallel arrays. Terms stay percent-encoded, and posting lists delta-coded. */
+/** Returns parallel arrays. Terms and posting lists stay encoded until a query needs them. */
 export function decodeTermIndex({ terms, postingLists }) {
   return { terms: decodeTerms(terms), postingLists: postingLists.split(" ") };
 }
