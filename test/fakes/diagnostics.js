@@ -22,7 +22,7 @@ export default function createFakeDiagnostics({
     isMutedOnVibrate,
     /** Maps the ID of each condition that exists on this phone to whether it is satisfied. */
     getConditions: async () => ({ ...conditions }),
-    /** The real service opens the system setting; here the user also changes it. */
+    /** The real service raises the alarm volume or opens a system setting; here the user also changes it. */
     async fixCondition(conditionId) {
       conditions[conditionId] = true;
     },

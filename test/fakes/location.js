@@ -25,6 +25,8 @@ export default function createFakeLocation({
   let lastPositionTime = 0;
   let trackingMode = "off";
   let isWatching = false;
+  // Null after the process ends, because a process start reports every region again.
+  let registeredRegionsJson = null;
 
   function setPermission(value) {
     status.access = value === "undetermined" ? "denied" : value;
@@ -94,10 +96,15 @@ export default function createFakeLocation({
       }
     },
     async setGeofences(regions) {
+      const regionsJson = JSON.stringify(regions);
+      if (!appState.isActive() && regionsJson === registeredRegionsJson) {
+        return;
+      }
       if (regions.length > 0) {
         assertAccess("always");
       }
       geofences.registerRegions(regions);
+      registeredRegionsJson = regionsJson;
       checkGeofences();
     },
     async setTrackingMode(mode) {
@@ -152,6 +159,7 @@ export default function createFakeLocation({
       handleProcessEnd() {
         isWatching = false;
         trackingMode = "off";
+        registeredRegionsJson = null;
       },
     },
   };

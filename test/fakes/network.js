@@ -9,9 +9,11 @@ export default function createFakeNetwork() {
     onChange: changeEmitter.subscribe,
 
     controls: {
-      setOnline(isOnline) {
-        isConnected = isOnline;
-        return changeEmitter.emit();
+      async setOnline(isOnline) {
+        if (isOnline !== isConnected) {
+          isConnected = isOnline;
+          await changeEmitter.emit();
+        }
       },
     },
   };
