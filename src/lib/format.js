@@ -2,17 +2,20 @@ import moment from "moment";
 
 import {
   countDaysBetween,
-  DAY_MS,
   getLocalDate,
-  HOUR_MS,
-  MINUTE_MS,
   padTwoDigits,
   parseTime,
+  SECOND_MS,
+  splitDuration,
 } from "./time";
 
+export function pluralizeNoun(noun, count) {
+  return count === 1 ? noun : `${noun}s`;
+}
+
 /** Returns "1 coin" or "1,250 coins". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export function formatCount(count, noun) {
+  return `${formatNumber(count)} ${pluralizeNoun(noun, count)}`;
 }
 
 const numberFormat = new Intl.NumberFormat("en-US");
@@ -23,9 +26,7 @@ export function formatNumber(number) {
 
 /** Returns the two largest units, rounded down: "2 days 3 h", "8 h 24 min", "7 h". */
 export function formatDuration(durationMs) {
-  const dayCount = Math.floor(durationMs / DAY_MS);
-  const hourCount = Math.floor((durationMs % DAY_MS) / HOUR_MS);
-  const minuteCount = Math.floor((durationMs % HOUR_MS) / MINUTE_MS);
+  const { dayCount, hourCount, minuteCount } = splitDuration(durationMs);
   const parts = [
     dayCount > 0 && formatCount(dayCount, "day"),
     hourCount > 0 && `${hourCount} h`,
@@ -57,15 +58,17 @@ export function formatDate(instant, now) {
   return date.format(date.isSame(now, "year") ? "D MMM" : "D MMM YYYY");
 }
 
+/** Returns "Tue 12 Jan". */
+export function formatWeekdayAndDate(instant, now) {
+  return `${moment(instant).format("ddd")} ${formatDate(instant, now)}`;
+}
+
 const RELATIVE_DAY_NAMES = { [-1]: "Yesterday", 0: "Today", 1: "Tomorrow" };
 
 /** Returns "Yesterday", "Today", "Tomorrow" or "Tue 12 Jan". */
 export function formatRelativeDay(instant, now) {
   const dayOffset = countDaysBetween(getLocalDate(now), getLocalDate(instant));
-  return (
-    RELATIVE_DAY_NAMES[dayOffset] ??
-    `${moment(instant).format("ddd")} ${formatDate(instant, now)}`
-  );
+  return RELATIVE_DAY_NAMES[dayOffset] ?? formatWeekdayAndDate(instant, now);
 }
 
 /** Returns "450 m", "1.25 km" or "12 km". */
@@ -76,4 +79,29 @@ export function formatDistance(distanceM) {
   }
   const stepM = roundedM < 10_000 ? 50 : 1000;
   return `${formatNumber((Math.round(distanceM / stepM) * stepM) / 1000)} km`;
+}
+
+export function formatCoordinates({ lat, lng }) {
+  return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+}
+
+/** Returns "42 s", "2 min" or "1 min 5 s". */
+export function formatShortDuration(durationMs) {
+  const totalSeconds = Math.round(durationMs / SECOND_MS);
+  const minuteCount = Math.floor(totalSeconds / 60);
+  const secondCount = totalSeconds % 60;
+  const parts = [
+    minuteCount > 0 && `${minuteCount} min`,
+    secondCount > 0 && `${secondCount} s`,
+  ];
+  return parts.filter(Boolean).join(" ") || "0 s";
+}
+
+/** Rounds to at most one decimal. */
+export function formatDecimal(number) {
+  return formatNumber(Math.round(number * 10) / 10);
+}
+
+export function formatPercentage(fraction) {
+  return `${Math.round(fraction * 100)}%`;
 }

@@ -66,3 +66,22 @@ export function countDaysBetween(startLocalDate, endLocalDate) {
 export function getWeekday(localDate) {
   return new Date(localDate).getUTCDay();
 }
+
+/** Returns "YYYY-MM" for a local date or an ISO string. */
+export function getMonth(dateString) {
+  return dateString.slice(0, 7);
+}
+
+export function addMonths(month, monthCount) {
+  const date = new Date(`${month}-01`);
+  date.setUTCMonth(date.getUTCMonth() + monthCount);
+  return getMonth(date.toISOString());
+}
+
+export function splitDuration(durationMs) {
+  return {
+    dayCount: Math.floor(durationMs / DAY_MS),
+    hourCount: Math.floor((durationMs % DAY_MS) / HOUR_MS),
+    minuteCount: Math.floor((durationMs % HOUR_MS) / MINUTE_MS),
+  };
+}

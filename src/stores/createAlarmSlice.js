@@ -1,7 +1,10 @@
+import addTransientAlarm from "~/domain/alarms/addTransientAlarm";
 import {
   deleteAlarm,
+  removeAlarm,
   restoreAlarm,
   saveAlarm,
+  setAlarmDifficulty,
   setAlarmEnabled,
 } from "~/domain/alarms/alarmTransitions";
 import {
@@ -10,6 +13,8 @@ import {
   recordRunAttempt,
   snoozeRun,
 } from "~/domain/alarms/runTransitions";
+import { setAlarmSuspension } from "~/domain/alarms/suspension";
+import { recordSkillAttempt } from "~/domain/tasks/skillStatistics";
 
 import createUndoableDeletion from "./createUndoableDeletion";
 
@@ -24,6 +29,11 @@ export default function createAlarmSlice(dependencies) {
       restoreRecord: restoreAlarm,
       message: "Alarm deleted",
     }),
+    setAlarmDifficulty: createAction(setAlarmDifficulty),
+    setAlarmSuspension: createAction(setAlarmSuspension),
+    addTransientAlarm: createAction(addTransientAlarm),
+    cancelTransientAlarm: createAction(removeAlarm),
+    recordSkillAttempt: createAction(recordSkillAttempt),
     snoozeRun: createAction(snoozeRun),
     endSnooze: createAction(endSnooze),
     recordRunAttempt: createAction(recordRunAttempt),

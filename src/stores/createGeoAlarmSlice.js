@@ -13,12 +13,42 @@ import {
   applyPosition,
 } from "~/domain/geoAlarms/locationReports";
 import { addPosition, INITIAL_MOTION } from "~/domain/geoAlarms/motion";
+import { findById } from "~/lib/collections";
 
 import createUndoableDeletion from "./createUndoableDeletion";
 
+function isNewlyAwaitingExit({ id, enabled, state, armedAt }, previousAlarms) {
+  const previousAlarm = findById(previousAlarms, id);
+  return (
+    enabled &&
+    state === "awaitingExit" &&
+    (previousAlarm?.state !== state || previousAlarm.armedAt !== armedAt)
+  );
+}
+
 export default function createGeoAlarmSlice(dependencies) {
   const { set, get, createAction } = dependencies;
-  const applyPositionToAlarms = createAction(applyPosition);
+  /** Like createAction, and tells the user when transition finds an alarm set from inside its circle. */
+  function createArmingAction(transition) {
+    const runAction = createAction(transition);
+    return (input) => {
+      const previousAlarms = get().data.geoAlarms;
+      const isAccepted = runAction(input);
+      if (
+        get().data.geoAlarms.some((geoAlarm) =>
+          isNewlyAwaitingExit(geoAlarm, previousAlarms),
+        )
+      ) {
+        get().showNotice({
+          message:
+            "You’re already inside this area. It rings after you leave and come back.",
+        });
+      }
+      return isAccepted;
+    };
+  }
+
+  const applyPositionToAlarms = createArmingAction(applyPosition);
 
   return {
     // Positions stay in memory and are never stored.
@@ -37,9 +67,9 @@ export default function createGeoAlarmSlice(dependencies) {
         set({ motion: addPosition(get().motion, position) });
       }
     },
-    reportGeofenceEvent: createAction(applyGeofenceEvent),
-    saveGeoAlarm: createAction(saveGeoAlarm),
-    setGeoAlarmEnabled: createAction(setGeoAlarmEnabled),
+    reportGeofenceEvent: createArmingAction(applyGeofenceEvent),
+    saveGeoAlarm: createArmingAction(saveGeoAlarm),
+    setGeoAlarmEnabled: createArmingAction(setGeoAlarmEnabled),
     deleteGeoAlarm: createUndoableDeletion(dependencies, {
       collectionKey: "geoAlarms",
       deleteRecord: deleteGeoAlarm,

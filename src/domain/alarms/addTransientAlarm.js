@@ -1,17 +1,21 @@
+import { upsertById } from "~/lib/collections";
 import { addMilliseconds, getLocalTime } from "~/lib/time";
 
-import { saveAlarm } from "./alarmTransitions";
+import { ALARM_DEFAULTS, armAlarm } from "./alarmModel";
 
-/** Adds an alarm that rings once after delayMs and is then removed. values holds kind and label. */
+/** Adds an alarm that rings once after delayMs and is then removed. values holds id, kind and label. */
 export default function addTransientAlarm(
   data,
   { delayMs, ...values },
-  context,
+  { now },
 ) {
-  const fixedAt = addMilliseconds(context.now, delayMs);
-  return saveAlarm(
-    data,
-    { ...values, time: getLocalTime(fixedAt), fixedAt: fixedAt.toISOString() },
-    context,
-  );
+  const fixedAt = addMilliseconds(now, delayMs);
+  const alarm = {
+    ...ALARM_DEFAULTS,
+    ...values,
+    time: getLocalTime(fixedAt),
+    fixedAt: fixedAt.toISOString(),
+    createdAt: now.toISOString(),
+  };
+  return { ...data, alarms: upsertById(data.alarms, armAlarm(alarm, now)) };
 }

@@ -1,5 +1,7 @@
 import { getLocalDate, getLocalTime } from "~/lib/time";
 
+export const NO_SUSPENSION = { skippedDate: null, pausedUntil: null };
+
 /**
  * kind is "standard" for an alarm from the editor. The other kinds ("nap", "test",
  * "awakeCheck") are transient: they ring once, at fixedAt, and are then removed.
@@ -16,8 +18,7 @@ export const ALARM_DEFAULTS = {
   date: null,
   shiftPattern: null,
   hasAwakeCheck: false,
-  skippedDate: null,
-  pausedUntil: null,
+  ...NO_SUSPENSION,
   fixedAt: null,
   flawlessRunCount: 0,
 };

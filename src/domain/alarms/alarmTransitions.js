@@ -1,12 +1,19 @@
 import DomainError from "~/domain/DomainError";
-import { findById, removeById, upsertById } from "~/lib/collections";
+import {
+  findById,
+  removeById,
+  updateById,
+  upsertById,
+} from "~/lib/collections";
 
 import {
   ALARM_DEFAULTS,
   armAlarm,
   isRepeating,
   isStandardAlarm,
+  NO_SUSPENSION,
 } from "./alarmModel";
+import { getAwakeCheckId } from "./awakeCheck";
 import getNextOccurrences from "./getNextOccurrences";
 import { isRunOpen } from "./runModel";
 
@@ -17,7 +24,7 @@ export function hasOpenRun({ alarmRuns }, alarmId) {
   return alarmRuns.some((run) => run.alarmId === alarmId && isRunOpen(run));
 }
 
-export function assertNoOpenRun(data, alarmId) {
+function assertNoOpenRun(data, alarmId) {
   if (hasOpenRun(data, alarmId)) {
     throw new DomainError("openRun", `alarm ${alarmId} has an open run`);
   }
@@ -50,14 +57,20 @@ export function storeAlarm(data, alarm, { now }) {
   return { ...data, alarms };
 }
 
-const NO_SUSPENSION = { skippedDate: null, pausedUntil: null };
-
-/** Returns alarm as saving values would leave it. Only a repeating alarm keeps a skip or pause. */
+/** Returns alarm as saving values would leave it. alarm is undefined for a new one. */
 export function applyAlarmValues(alarm, values) {
   const editedAlarm = { ...alarm, ...values, enabled: true };
-  return isRepeating(editedAlarm)
-    ? editedAlarm
-    : { ...editedAlarm, ...NO_SUSPENSION };
+  const hasChanged = (key) =>
+    JSON.stringify(alarm?.[key]) !== JSON.stringify(editedAlarm[key]);
+  return {
+    ...editedAlarm,
+    // A skip refers to one occurrence of the previous schedule.
+    ...(["time", "repeatDays", "shiftPattern"].some(hasChanged) && {
+      skippedDate: null,
+    }),
+    ...(["taskType", "difficulty"].some(hasChanged) && { flawlessRunCount: 0 }),
+    ...(!isRepeating(editedAlarm) && NO_SUSPENSION),
+  };
 }
 
 /** Updates the alarm values.id, or creates one from values. */
@@ -82,19 +95,40 @@ export function setAlarmEnabled(data, { alarmId, enabled }, context) {
   }
   const date = hasExpired(alarm, context.now) ? null : alarm.date;
   return storeAlarm(
-    data,
+    removeAlarm(data, getAwakeCheckId(alarmId)),
     { ...alarm, ...NO_SUSPENSION, date, enabled },
     context,
   );
 }
 
+export function setAlarmDifficulty(data, { alarmId, difficulty }) {
+  return {
+    ...data,
+    alarms: updateById(data.alarms, alarmId, {
+      difficulty,
+      flawlessRunCount: 0,
+    }),
+  };
+}
+
+export function removeAlarm(data, alarmId) {
+  return { ...data, alarms: removeById(data.alarms, alarmId) };
+}
+
 export function deleteAlarm(data, alarmId) {
   assertNoOpenRun(data, alarmId);
-  return { ...data, alarms: removeById(data.alarms, alarmId) };
+  return removeAlarm(removeAlarm(data, alarmId), getAwakeCheckId(alarmId));
+}
+
+/** Arms an alarm that was absent for a while. One whose only ring has passed is disabled. */
+export function rearmAlarm(alarm, now) {
+  return armAlarm(
+    { ...alarm, enabled: alarm.enabled && !hasExpired(alarm, now) },
+    now,
+  );
 }
 
 /** Undoes deleteAlarm. */
 export function restoreAlarm(data, alarm, context) {
-  const enabled = alarm.enabled && !hasExpired(alarm, context.now);
-  return storeAlarm(data, { ...alarm, enabled }, context);
+  return storeAlarm(data, rearmAlarm(alarm, context.now), context);
 }

@@ -4,7 +4,7 @@ import {
   getLocalDate,
   getWeekday,
   resolveLocalDateTime,
-} from "../../lib/time";
+} from "~/lib/time";
 import { isRepeating } from "./alarmModel";
 
 function isShiftDay({ startDate, onDayCount, offDayCount }, localDate) {

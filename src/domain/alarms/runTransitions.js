@@ -1,8 +1,15 @@
+import { recordSkillAttempt } from "~/domain/tasks/skillStatistics";
 import TASK_TYPES from "~/domain/tasks/taskTypes";
 import { grantReward } from "~/domain/wallet/wallet";
 import { findById, mapRecords, updateById } from "~/lib/collections";
 import { addMilliseconds } from "~/lib/time";
 
+import addTransientAlarm from "./addTransientAlarm";
+import {
+  AWAKE_ANSWER_TIMEOUT_MS,
+  AWAKE_PROMPT_DELAY_MS,
+  getAwakeCheckId,
+} from "./awakeCheck";
 import calculateAlarmAward from "./calculateAlarmAward";
 import {
   getRemainingSnoozeCount,
@@ -36,13 +43,48 @@ export function endSnooze(data, runId, { now }) {
   });
 }
 
+/** Counts the run toward a higher difficulty, and starts the alarm's awake check. */
+function updateAlarmAfterRun(data, run, context) {
+  const alarm = findById(data.alarms, run.alarmId);
+  if (!alarm) {
+    return data;
+  }
+  const flawlessRunCount = run.lastWrongItem ? 0 : alarm.flawlessRunCount + 1;
+  const nextData = {
+    ...data,
+    alarms: updateById(data.alarms, alarm.id, { flawlessRunCount }),
+  };
+  if (!alarm.hasAwakeCheck) {
+    return nextData;
+  }
+  const { label, taskType, difficulty, ringtoneId } = run;
+  const delayMs = AWAKE_PROMPT_DELAY_MS + AWAKE_ANSWER_TIMEOUT_MS;
+  return addTransientAlarm(
+    nextData,
+    {
+      id: getAwakeCheckId(alarm.id),
+      kind: "awakeCheck",
+      delayMs,
+      label,
+      taskType,
+      difficulty,
+      ringtoneId,
+    },
+    context,
+  );
+}
+
 function solveRun(data, run, context) {
   const amount = calculateAlarmAward(run);
-  const solvedData = updateRun(data, run.id, {
-    state: "solved",
-    dismissedAt: context.now.toISOString(),
-    coinsAwarded: amount,
-  });
+  const solvedData = updateRun(
+    updateAlarmAfterRun(data, run, context),
+    run.id,
+    {
+      state: "solved",
+      dismissedAt: context.now.toISOString(),
+      coinsAwarded: amount,
+    },
+  );
   return grantReward(
     solvedData,
     { amount, reason: "alarm", refId: run.id },
@@ -60,12 +102,19 @@ export function recordRunAttempt(data, { runId, attempt }, context) {
     return data;
   }
   const attempts = run.attempts + 1;
+  const scoredData = recordSkillAttempt(data, {
+    difficulty: run.difficulty,
+    attempt,
+  });
   if (!attempt.isCorrect) {
-    return updateRun(data, runId, { attempts, lastWrongItem: attempt.item });
+    return updateRun(scoredData, runId, {
+      attempts,
+      lastWrongItem: attempt.item,
+    });
   }
   const task = TASK_TYPES[run.taskType];
   const solvedItemCount = run.solvedItemCount + 1;
-  const nextData = updateRun(data, runId, {
+  const nextData = updateRun(scoredData, runId, {
     attempts,
     solvedItemCount,
     solvedItemSize: run.solvedItemSize + task.getItemSize(attempt.item),

@@ -1,4 +1,5 @@
 import { getOccurrenceKey, isRepeating } from "~/domain/alarms/alarmModel";
+import { getAwakePromptTime } from "~/domain/alarms/awakeCheck";
 import { getPendingOccurrence } from "~/domain/alarms/pendingOccurrences";
 import { createRange } from "~/lib/collections";
 import { addMilliseconds, MINUTE_MS } from "~/lib/time";
@@ -74,6 +75,15 @@ export function createOccurrenceNotifications({ alarm, occurrence }, data) {
 
 export function createOccurrenceReminders({ at, payload }) {
   return createReminders(at, 0, payload);
+}
+
+export function createAwakePrompt(awakeCheck) {
+  return createNotification(getAwakePromptTime(awakeCheck), {
+    kind: "awakePrompt",
+    subjectKey: awakeCheck.id,
+    title: "Still awake?",
+    body: "Tap and confirm, or the alarm rings again in 2 minutes.",
+  });
 }
 
 /** Rewords the last planned occurrence of each repeating alarm: no ring follows it. */

@@ -1,3 +1,4 @@
+import { isAwakeCheck } from "~/domain/alarms/awakeCheck";
 import { getUpcomingAlarms } from "~/domain/alarms/pendingOccurrences";
 import { isRunOpen } from "~/domain/alarms/runModel";
 import { getDeadlineArrivals } from "~/domain/geoAlarms/arrivals";
@@ -5,6 +6,7 @@ import { isGoalActive } from "~/domain/goals/goalModel";
 import { sortBy } from "~/lib/collections";
 
 import {
+  createAwakePrompt,
   createOccurrenceNotifications,
   createOccurrenceReminders,
   createRunNotifications,
@@ -57,8 +59,10 @@ export default function planNotifications(
     .filter(isGoalActive)
     .flatMap(createGoalNotifications);
 
+  const awakePrompts = data.alarms.filter(isAwakeCheck).map(createAwakePrompt);
+
   const priorityGroups = [
-    [...runNotifications, ...arrivalReminders],
+    [...runNotifications, ...arrivalReminders, ...awakePrompts],
     [...nextOccurrences, ...arrivalDeadlines],
     [...advanceReminders, ...arrivalDeadlines.flatMap(createArrivalReminders)],
     [...laterOccurrences, ...goalNotifications],

@@ -1,99 +1,48 @@
-import { pickElement, pickInteger } from "~/lib/random";
+import { pickInteger, pickWeighted } from "~/lib/random";
+import { SECOND_MS } from "~/lib/time";
 
-function createSum(left, right) {
-  return { text: `${left} + ${right}`, solution: left + right };
+import createCalculation from "./createCalculation";
+import MATH_SKILLS from "./mathSkills";
+import { getSkillWeight } from "./skillStatistics";
+
+function pickOperands(skill, difficulty, getRandom) {
+  const numbers = skill.ranges[difficulty].map(([min, max]) =>
+    pickInteger(getRandom, min, max),
+  );
+  if (skill.isSuitable && !skill.isSuitable(...numbers)) {
+    return pickOperands(skill, difficulty, getRandom);
+  }
+  return skill.getOperands?.(...numbers) ?? numbers;
 }
-
-function createDifference(solution, right) {
-  return { text: `${solution + right} − ${right}`, solution };
-}
-
-function createProduct(left, right) {
-  return { text: `${left} × ${right}`, solution: left * right };
-}
-
-const PROBLEM_TEMPLATES = {
-  easy: [
-    {
-      createProblem: createSum,
-      ranges: [
-        [12, 49],
-        [12, 49],
-      ],
-    },
-    {
-      createProblem: createDifference,
-      ranges: [
-        [11, 49],
-        [6, 39],
-      ],
-    },
-    {
-      createProblem: createProduct,
-      ranges: [
-        [3, 9],
-        [3, 9],
-      ],
-    },
-  ],
-  medium: [
-    {
-      createProblem: createSum,
-      ranges: [
-        [112, 499],
-        [23, 99],
-      ],
-    },
-    {
-      createProblem: createDifference,
-      ranges: [
-        [101, 399],
-        [23, 99],
-      ],
-    },
-    {
-      createProblem: createProduct,
-      ranges: [
-        [12, 39],
-        [3, 9],
-      ],
-    },
-  ],
-  hard: [
-    {
-      createProblem: createSum,
-      ranges: [
-        [256, 899],
-        [156, 899],
-      ],
-    },
-    {
-      createProblem: createDifference,
-      ranges: [
-        [156, 499],
-        [156, 499],
-      ],
-    },
-    {
-      createProblem: createProduct,
-      ranges: [
-        [13, 49],
-        [12, 19],
-      ],
-    },
-  ],
-};
 
 function createItem(options) {
-  const { difficulty, getRandom, previousItem } = options;
-  const { createProblem, ranges } = pickElement(
+  const { difficulty, getRandom, previousItem, skillStatistics = {} } = options;
+  const skillIds = Object.keys(MATH_SKILLS).filter(
+    (id) => MATH_SKILLS[id].ranges[difficulty],
+  );
+  const skillId = pickWeighted(getRandom, skillIds, (id) =>
+    getSkillWeight(skillStatistics, id),
+  );
+  const [left, right] = pickOperands(
+    MATH_SKILLS[skillId],
+    difficulty,
     getRandom,
-    PROBLEM_TEMPLATES[difficulty],
   );
-  const item = createProblem(
-    ...ranges.map(([min, max]) => pickInteger(getRandom, min, max)),
-  );
+  const item = {
+    skillId,
+    left,
+    right,
+    ...createCalculation(left, MATH_SKILLS[skillId].operator, right),
+  };
   return item.text === previousItem?.text ? createItem(options) : item;
+}
+
+/** Returns { tip, steps } worked with the numbers of item, or null if it is not a math item. */
+export function getShortcut(item) {
+  const skill = MATH_SKILLS[item?.skillId];
+  return skill
+    ? { tip: skill.tip, steps: skill.getShortcutSteps(item.left, item.right) }
+    : null;
 }
 
 const mathTask = {
@@ -104,6 +53,8 @@ const mathTask = {
   isAnswerCorrect: (item, digits) =>
     /^\d+$/.test(digits) && Number(digits) === item.solution,
   getItemSize: () => 1,
+  metricName: "seconds per problem",
+  measureRun: (run) => run.solveDurationMs / SECOND_MS / run.solvedItemSize,
 };
 
 export default mathTask;

@@ -38,6 +38,8 @@ const memoryTask = {
   createItem,
   isAnswerCorrect,
   getItemSize: (item) => item.sequence.length,
+  metricName: "tiles per sequence",
+  measureRun: (run) => run.solvedItemSize,
 };
 
 export default memoryTask;

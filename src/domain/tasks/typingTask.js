@@ -1,7 +1,13 @@
 import sentences from "~/assets/typingSentences.json";
 import { pickElement } from "~/lib/random";
+import { MINUTE_MS } from "~/lib/time";
 
-export const WORD_COUNT_RANGES = {
+import createGoalSentences from "./createGoalSentences";
+
+const GOAL_SENTENCE_PROBABILITY = 0.3;
+const CHARACTERS_PER_WORD = 5;
+
+const WORD_COUNT_RANGES = {
   easy: [6, 7],
   medium: [8, 9],
   hard: [10, 12],
@@ -22,12 +28,17 @@ function normalizeText(text) {
     .replace(/\u00a0/g, " ");
 }
 
-function createItem({ difficulty, getRandom, previousItem }) {
-  const candidates = sentences.filter(
-    (sentence) =>
-      matchesDifficulty(sentence, difficulty) &&
-      sentence !== previousItem?.sentence,
-  );
+function createItem({ difficulty, getRandom, previousItem, goalTitles = [] }) {
+  const isCandidate = (sentence) =>
+    matchesDifficulty(sentence, difficulty) &&
+    sentence !== previousItem?.sentence;
+  const goalSentences = goalTitles
+    .map(normalizeText)
+    .flatMap(createGoalSentences)
+    .filter(isCandidate);
+  const usesGoal =
+    goalSentences.length > 0 && getRandom() < GOAL_SENTENCE_PROBABILITY;
+  const candidates = usesGoal ? goalSentences : sentences.filter(isCandidate);
   return { sentence: pickElement(getRandom, candidates) };
 }
 
@@ -39,6 +50,11 @@ const typingTask = {
   isAnswerCorrect: (item, text) =>
     normalizeText(text) === normalizeText(item.sentence),
   getItemSize: (item) => item.sentence.length,
+  metricName: "words per minute",
+  measureRun: (run) =>
+    run.solvedItemSize /
+    CHARACTERS_PER_WORD /
+    (run.solveDurationMs / MINUTE_MS),
 };
 
 export default typingTask;

@@ -12,6 +12,14 @@ export function getCatalogItems(kind) {
   return catalog.filter((item) => item.kind === kind);
 }
 
+export function getFreeItemId(kind) {
+  return getCatalogItems(kind).find(({ isFree }) => isFree).id;
+}
+
+export function formatPlantName({ seedId, potId }) {
+  return `${getCatalogItem(seedId).name} in the ${getCatalogItem(potId).name} pot`;
+}
+
 /** Returns Infinity for a free item, which never runs out. */
 export function getOwnedQuantity(inventory, itemId) {
   if (getCatalogItem(itemId).isFree) {

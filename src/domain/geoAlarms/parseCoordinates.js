@@ -1,0 +1,32 @@
+const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
+// Captures sign, degrees, minutes and seconds, as in -48.14, 48,14° or 48°08'24.7".
+const ANGLE = String.raw`([-+]?)(${NUMBER})(?:\s*°(?:\s*(${NUMBER})\s*['′’](?:\s*(${NUMBER})\s*["″”])?)?)?`;
+const PAIR_PATTERN = new RegExp(
+  String.raw`^\(?${ANGLE}\s*([NS]?)[\s,;/]+${ANGLE}\s*([EW]?)\)?$`,
+  "i",
+);
+// Android shares a labeled point as geo:0,0?q=lat,lng(label).
+const GEO_URI_PATTERN = /^geo:(?:0,0\?q=)?(?!0,0\?)(-?[\d.]+),\s*(-?[\d.]+)/i;
+
+function parseAngle([sign, degrees, minutes = "0", seconds = "0", hemisphere]) {
+  const parseNumber = (digits) => Number(digits.replace(",", "."));
+  const magnitude =
+    parseNumber(degrees) +
+    parseNumber(minutes) / 60 +
+    parseNumber(seconds) / 3600;
+  return sign === "-" || /[SW]/i.test(hemisphere) ? -magnitude : magnitude;
+}
+
+/** Returns { lat, lng } for typed or pasted coordinates or a geo: URI, and null for other text. */
+export default function parseCoordinates(text) {
+  const normalizedText = text.trim().replace(/[−–]/g, "-");
+  const pairText =
+    normalizedText.match(GEO_URI_PATTERN)?.slice(1).join(" ") ?? normalizedText;
+  const match = pairText.match(PAIR_PATTERN);
+  if (!match) {
+    return null;
+  }
+  const lat = parseAngle(match.slice(1, 6));
+  const lng = parseAngle(match.slice(6));
+  return Math.abs(lat) <= 90 && Math.abs(lng) <= 180 ? { lat, lng } : null;
+}
