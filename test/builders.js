@@ -7,6 +7,7 @@ import { serializeDocument } from "~/domain/dataFormat/documents";
 import { saveGeoAlarm } from "~/domain/geoAlarms/geoAlarmTransitions";
 import { INITIAL_MOTION } from "~/domain/geoAlarms/motion";
 import { calculateGoalAward } from "~/domain/goals/goalModel";
+import { splitHistory } from "~/domain/history/archiving";
 
 /** Sunday 10 January 2027, 22:00 in Europe/Berlin. */
 export const NOW = "2027-01-10T21:00:00.000Z";
@@ -109,6 +110,17 @@ export function buildCoinTxn(overrides) {
   };
 }
 
-export function buildStorageEntries(data) {
-  return { state: serializeDocument({ archiveId: "initial", data }) };
+/** Returns the keys and values that the app would have stored for data at now. */
+export function buildStorageEntries(data, now = NOW) {
+  const { recentData, historyByMonth } = splitHistory(data, now);
+  const archiveEntries = Object.entries(historyByMonth).map(
+    ([month, history]) => [
+      `history:initial:${month}`,
+      serializeDocument(history),
+    ],
+  );
+  return {
+    ...Object.fromEntries(archiveEntries),
+    state: serializeDocument({ archiveId: "initial", data: recentData }),
+  };
 }

@@ -4,6 +4,7 @@ import DomainError from "~/domain/DomainError";
 import reconcileData from "~/domain/reconcileData";
 
 import createAlarmSlice from "./createAlarmSlice";
+import createBackupSlice from "./createBackupSlice";
 import createDeviceSlice from "./createDeviceSlice";
 import createGeoAlarmSlice from "./createGeoAlarmSlice";
 import createGoalSlice from "./createGoalSlice";
@@ -65,6 +66,7 @@ export default function createAppStore(services, storageQueue) {
     return {
       reconcileWithClock: createAction((data) => data),
       ...createPersistenceSlice(dependencies),
+      ...createBackupSlice(dependencies),
       ...createDeviceSlice(dependencies),
       ...createUiSlice(dependencies),
       ...createAlarmSlice(dependencies),

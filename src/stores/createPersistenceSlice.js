@@ -1,10 +1,18 @@
 import createInitialData from "~/domain/createInitialData";
 import DataFormatError from "~/domain/dataFormat/DataFormatError";
+import { isArchivingDue, mergeHistories } from "~/domain/history/archiving";
 import reconcileData from "~/domain/reconcileData";
 import logError from "~/lib/logError";
 
+import {
+  archiveHistory,
+  listArchivedMonths,
+  readArchives,
+  removeOtherArchives,
+} from "./persistence/historyArchive";
 import { readState, writeState } from "./persistence/stateDocument";
 
+/** Every storage operation of this slice runs in storageQueue, one at a time. */
 export default function createPersistenceSlice({
   set,
   get,
@@ -12,14 +20,15 @@ export default function createPersistenceSlice({
   storageQueue,
   createContext,
 }) {
-  const { storage, random } = services;
-  // What storage holds. Null until hydration succeeds, and nothing is written before that.
-  let storedState = null;
+  const { clock, random, storage } = services;
+  // What storage holds. Null until hydration succeeds, and persistData writes nothing before that.
+  let storedData = null;
 
-  function adoptState(state) {
-    storedState = state;
+  function adoptState({ archiveId, data }) {
+    storedData = data;
     set({
-      data: reconcileData(state.data, createContext()),
+      archiveId,
+      data: reconcileData(data, createContext()),
       hydrationStatus: "ready",
       hydrationErrorCode: null,
       hasWriteFailed: false,
@@ -28,7 +37,7 @@ export default function createPersistenceSlice({
   }
 
   async function hydrateData() {
-    if (storedState) {
+    if (storedData) {
       return;
     }
     try {
@@ -46,28 +55,95 @@ export default function createPersistenceSlice({
     }
   }
 
+  async function archiveStoredHistory() {
+    const { archiveId, data } = get();
+    if (data !== storedData || !isArchivingDue(data, clock.getNow())) {
+      return;
+    }
+    const recentData = await archiveHistory(
+      storage,
+      { archiveId, data },
+      clock.getNow(),
+    );
+    // If an action came in between, its write archives again; merging is idempotent.
+    if (get().data === data) {
+      set({ data: recentData });
+      get().persistData();
+    }
+  }
+
   async function persistData() {
-    const { data } = get();
-    if (!storedState || data === storedState.data) {
+    const { archiveId, data } = get();
+    if (!storedData || data === storedData) {
       return;
     }
     try {
-      const state = { ...storedState, data };
-      await writeState(storage, state);
-      storedState = state;
+      await writeState(storage, { archiveId, data });
+      storedData = data;
       set({ hasWriteFailed: false });
     } catch (error) {
       logError("persistData", error);
       set({ hasWriteFailed: true });
     }
+    await archiveStoredHistory().catch((error) =>
+      logError("archiveStoredHistory", error),
+    );
+  }
+
+  // The state is written last and names the new archives, so a crash leaves the old or the new data.
+  async function replaceData(dataWithHistory) {
+    const archiveId = random.createId();
+    try {
+      const data = await archiveHistory(
+        storage,
+        { archiveId, data: dataWithHistory },
+        clock.getNow(),
+      );
+      await writeState(storage, { archiveId, data });
+      adoptState({ archiveId, data });
+    } finally {
+      if (storedData) {
+        await removeOtherArchives(storage, get().archiveId).catch((error) =>
+          logError("removeOtherArchives", error),
+        );
+      }
+    }
+  }
+
+  async function readHistory(isMonthIncluded) {
+    const { archiveId } = get();
+    const archivedMonths = await listArchivedMonths(storage, archiveId);
+    const histories = await readArchives(
+      storage,
+      archiveId,
+      archivedMonths.filter(isMonthIncluded),
+    );
+    return {
+      ...mergeHistories([...histories.filter(Boolean), get().data]),
+      archivedMonths,
+      isIncomplete: histories.includes(null),
+    };
   }
 
   return {
     data: createInitialData(),
+    // Names the archives that belong to data. A restore or reset changes it.
+    archiveId: null,
     hydrationStatus: "pending",
     hydrationErrorCode: null,
     hasWriteFailed: false,
+
     hydrateData: () => storageQueue.enqueue(hydrateData),
+    async retryHydration() {
+      await get().hydrateData();
+      if (!storedData) {
+        get().showNotice({ errorCode: "hydrationFailed" });
+      }
+    },
     persistData: () => storageQueue.enqueue(persistData),
+    replaceData: (data) => storageQueue.enqueue(() => replaceData(data)),
+    /** Resolves to the recent history merged with the archived months that pass isMonthIncluded. */
+    readHistory: (isMonthIncluded = () => true) =>
+      storageQueue.enqueue(() => readHistory(isMonthIncluded)),
   };
 }
