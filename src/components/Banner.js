@@ -16,13 +16,18 @@ export default function Banner({
   actions,
   icon = "alert-outline",
   tone = "warning",
+  style,
 }) {
   const { colors } = useTheme();
   const { containerColor, contentColor } = TONES[tone];
   return (
     <View
       role="alert"
-      style={[styles.banner, { backgroundColor: colors[containerColor] }]}
+      style={[
+        styles.banner,
+        { backgroundColor: colors[containerColor] },
+        style,
+      ]}
     >
       <Icon name={icon} color={contentColor} />
       <View style={styles.content}>

@@ -7,6 +7,7 @@ export default function ConfirmationDialog({
   confirmLabel,
   cancelLabel = "Cancel",
   isDestructive = false,
+  isCancelLast = false,
   onConfirm,
   onCancel,
   children,
@@ -20,7 +21,11 @@ export default function ConfirmationDialog({
     },
   ];
   return (
-    <Dialog title={title} actions={actions} onDismiss={onCancel}>
+    <Dialog
+      title={title}
+      actions={isCancelLast ? actions.reverse() : actions}
+      onDismiss={onCancel}
+    >
       {children}
       <Text variant="bodyLarge" color="onSurfaceVariant">
         {message}

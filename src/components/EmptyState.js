@@ -8,15 +8,25 @@ import Button from "./Button";
 import Text from "./Text";
 
 /** renderArtwork(size) draws inside a circle of that diameter. action holds Button props. */
-export default function EmptyState({ renderArtwork, title, message, action }) {
+export default function EmptyState({
+  renderArtwork,
+  title,
+  message,
+  action,
+  isProminent = false,
+}) {
   const styles = useThemedStyles(buildStyles);
-  const size = useIsCompactHeight() ? 104 : 190;
+  const size = (useIsCompactHeight() ? 104 : 190) * (isProminent ? 1.55 : 1);
   return (
     <View style={styles.container}>
       <View style={[styles.circle, { width: size, height: size }]}>
         {renderArtwork(size)}
       </View>
-      <Text role="heading" variant="headlineSmall" isCentered>
+      <Text
+        role="heading"
+        variant={isProminent ? "headlineLarge" : "headlineSmall"}
+        isCentered
+      >
         {title}
       </Text>
       <Text

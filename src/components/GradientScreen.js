@@ -1,4 +1,5 @@
 import { LinearGradient } from "expo-linear-gradient";
+import { StatusBar } from "expo-status-bar";
 import { StyleSheet } from "react-native";
 import { useTheme } from "react-native-paper";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
@@ -9,16 +10,19 @@ import Stars from "./Stars";
 /** A ScrollScreen without a header. gradient is the name of a theme gradient. */
 export default function GradientScreen({
   gradient,
-  hasStars = false,
+
   ...scrollScreenProps
 }) {
-  const { colors } = useTheme();
+  const { colors, dark } = useTheme();
+  const isLight = gradient === "rewardGradient" && !dark;
+  const hasStars = !isLight && gradient !== "arrivalGradient";
   const insets = useSafeAreaInsets();
   return (
     <LinearGradient
       colors={colors[gradient]}
       style={[styles.screen, { paddingTop: insets.top }]}
     >
+      <StatusBar style={isLight ? "dark" : "light"} />
       {hasStars && <Stars height={260} />}
       <ScrollScreen {...scrollScreenProps} />
     </LinearGradient>

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
 
 import Icon from "./Icon";
 import Text from "./Text";
@@ -13,6 +14,7 @@ export default function ListRow({
   description,
   value,
   trailingIcon = "chevron-right",
+  isBusy = false,
   onPress,
   children,
   ...containerProps
@@ -22,6 +24,7 @@ export default function ListRow({
     <Container
       role={onPress && "button"}
       style={styles.row}
+      disabled={isBusy}
       onPress={onPress}
       {...containerProps}
     >
@@ -36,7 +39,10 @@ export default function ListRow({
         {description && <Text color="onSurfaceVariant">{description}</Text>}
       </View>
       {children}
-      {onPress && trailingIcon && <Icon name={trailingIcon} size={20} />}
+      {isBusy && <ActivityIndicator size={20} />}
+      {onPress && trailingIcon && !isBusy && (
+        <Icon name={trailingIcon} size={20} />
+      )}
     </Container>
   );
 }

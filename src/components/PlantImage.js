@@ -11,7 +11,9 @@ const CANVAS_HEIGHT = 320;
 // The soil is at (120, 227) on the canvas.
 const SOIL_ORIGIN = "50% 71%";
 // Cropping further would make wide pots overflow a square.
-const MAX_CROP_TOP = 150;
+const MAX_PLANT_TOP = 150;
+// One value for all pots keeps them to the same scale.
+const POT_TOP = Math.min(...Object.values(POT_ARTWORK).map(({ top }) => top));
 
 /**
  * Draws a plant on its pot, or the pot alone without seedId. isCropped removes the
@@ -29,7 +31,8 @@ export default function PlantImage({
   const pot = POT_ARTWORK[findById(catalog, potId).imageKey];
   const plant =
     seedId && PLANT_ARTWORK[findById(catalog, seedId).imageKey][stage];
-  const cropTop = isCropped ? Math.min((plant ?? pot).top, MAX_CROP_TOP) : 0;
+  const contentTop = plant ? Math.min(plant.top, MAX_PLANT_TOP) : POT_TOP;
+  const cropTop = isCropped ? contentTop : 0;
   const scale = height / (CANVAS_HEIGHT - cropTop);
   const canvas = [
     styles.canvas,

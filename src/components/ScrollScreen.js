@@ -6,6 +6,7 @@ import { SCREEN_MARGIN } from "~/theme/metrics";
 /** Scrolling content above an optional fixed footer, both clear of the home indicator. */
 export default function ScrollScreen({
   footer,
+  style = styles.screen,
   contentStyle,
   scrollRef,
   children,
@@ -13,7 +14,7 @@ export default function ScrollScreen({
   const insets = useSafeAreaInsets();
   const bottomInset = { paddingBottom: insets.bottom + SCREEN_MARGIN };
   return (
-    <View style={styles.screen}>
+    <View style={style}>
       <ScrollView
         ref={scrollRef}
         keyboardShouldPersistTaps="handled"

@@ -2,9 +2,12 @@ import { useEffect, useEffectEvent } from "react";
 
 import useServices from "./useServices";
 
-/** While mounted, the Android back button calls onBackPress, or does nothing without it. */
-export default function useBackPress(onBackPress) {
+/** While isEnabled, the Android back button calls onBackPress, or does nothing without it. */
+export default function useBackPress(onBackPress, isEnabled = true) {
   const { device } = useServices();
   const handleBackPress = useEffectEvent(() => onBackPress?.());
-  useEffect(() => device.onBackPress(() => handleBackPress()), [device]);
+  useEffect(
+    () => (isEnabled ? device.onBackPress(() => handleBackPress()) : undefined),
+    [device, isEnabled],
+  );
 }

@@ -9,6 +9,7 @@ const FIXED_COLORS = {
   gold: "#fab005",
   flame: "#f76707",
   growth: "#12b886",
+  arrivalMarker: "#087f5b",
   pin: "#e03131",
   position: "#228be6",
   woodLight: "#e9c58f",

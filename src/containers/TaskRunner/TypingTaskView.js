@@ -10,7 +10,12 @@ import useThemedStyles from "~/theme/useThemedStyles";
 
 import TaskCard from "./TaskCard";
 
-export default function TypingTaskView({ item, isRetry, onSubmit }) {
+export default function TypingTaskView({
+  item,
+  isRetry,
+  onSubmit,
+  onTimerRestart,
+}) {
   const styles = useThemedStyles(buildStyles);
   const isCompact = useIsCompactHeight();
   const [text, setText] = useState("");
@@ -18,6 +23,14 @@ export default function TypingTaskView({ item, isRetry, onSubmit }) {
     ? "Not quite. Mind capitals and punctuation."
     : "Type this sentence exactly";
   useAnnouncement(`${instruction}: ${item.sentence}`);
+
+  // Typing speed counts from the first character.
+  function handleTextChange(nextText) {
+    if (text === "") {
+      onTimerRestart();
+    }
+    setText(nextText);
+  }
 
   function handleSubmit() {
     if (text.trim() !== "") {
@@ -56,7 +69,7 @@ export default function TypingTaskView({ item, isRetry, onSubmit }) {
         returnKeyType="done"
         submitBehavior="blurAndSubmit"
         style={[styles.input, { minHeight: isCompact ? 72 : 96 }]}
-        onChangeText={setText}
+        onChangeText={handleTextChange}
         onSubmitEditing={handleSubmit}
       />
       <Button

@@ -1,13 +1,22 @@
 import { useRef, useState } from "react";
 
+import { isGoalActive } from "~/domain/goals/goalModel";
 import TASK_TYPES from "~/domain/tasks/taskTypes";
+import useAppStore from "~/hooks/useAppStore";
 import useServices from "~/hooks/useServices";
+import { SECOND_MS } from "~/lib/time";
 
 import MathTaskView from "./MathTaskView";
 import MemoryTaskView from "./MemoryTaskView";
 import TypingTaskView from "./TypingTaskView";
 
-/** A view takes { item, solvedItemCount, isRetry, onSubmit(answer) } and is remounted per item. */
+// A longer time means that the user was asleep or away, not calculating.
+const MAX_ATTEMPT_DURATION_MS = 90 * SECOND_MS;
+
+/**
+ * A view takes { item, solvedItemCount, isRetry, onSubmit(answer), onTimerRestart() }
+ * and is remounted per item.
+ */
 const TASK_VIEWS = {
   math: MathTaskView,
   memory: MemoryTaskView,
@@ -22,6 +31,10 @@ export default function TaskRunner({
   onAttempt,
 }) {
   const { clock, random } = useServices();
+  const skillStatistics = useAppStore(({ data }) => data.skillStatistics);
+  const goalTitles = useAppStore(({ data }) =>
+    data.goals.filter(isGoalActive).map(({ title }) => title),
+  );
   const task = TASK_TYPES[taskType];
   const TaskView = TASK_VIEWS[taskType];
 
@@ -34,6 +47,8 @@ export default function TaskRunner({
         difficulty,
         getRandom: random.getRandom,
         previousItem: previousRound?.item,
+        skillStatistics,
+        goalTitles,
       }),
     };
   }
@@ -48,7 +63,10 @@ export default function TaskRunner({
     }
     submittedRoundRef.current = round;
     const isCorrect = task.isAnswerCorrect(round.item, answer);
-    const durationMs = Math.max(0, clock.getNow() - round.startedAt);
+    const durationMs = Math.min(
+      MAX_ATTEMPT_DURATION_MS,
+      Math.max(0, clock.getNow() - round.startedAt),
+    );
     setRound(createRound(round, !isCorrect));
     onAttempt({ item: round.item, isCorrect, durationMs });
   }
@@ -60,6 +78,7 @@ export default function TaskRunner({
       solvedItemCount={solvedItemCount}
       isRetry={round.isRetry}
       onSubmit={handleSubmit}
+      onTimerRestart={() => setRound({ ...round, startedAt: clock.getNow() })}
     />
   );
 }

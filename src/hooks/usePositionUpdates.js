@@ -1,0 +1,15 @@
+import { useFocusEffect } from "@react-navigation/native";
+import { useCallback } from "react";
+
+import useActions from "./useActions";
+
+/** Keeps the store's motion current while the scene is focused and isEnabled. */
+export default function usePositionUpdates(isEnabled = true) {
+  const { addPositionViewer } = useActions();
+  useFocusEffect(
+    useCallback(
+      () => (isEnabled ? addPositionViewer() : undefined),
+      [addPositionViewer, isEnabled],
+    ),
+  );
+}
