@@ -1,15 +1,13 @@
 import { useFonts } from "expo-font";
-import { StatusBar } from "expo-status-bar";
+
 import { useEffect } from "react";
 import { KeyboardAvoidingView, useColorScheme } from "react-native";
 import ErrorBoundary from "react-native-error-boundary";
 import { PaperProvider } from "react-native-paper";
 
-import NoticeSnackbar from "~/containers/NoticeSnackbar";
 import useAppStore from "~/hooks/useAppStore";
 import useServices from "~/hooks/useServices";
-import MainStack from "~/navigation/MainStack";
-import OverlayHost from "~/navigation/OverlayHost";
+import RootNavigation from "~/navigation/RootNavigation";
 import { DARK_THEME, LIGHT_THEME } from "~/theme/themes";
 import { FONT_SOURCES } from "~/theme/typography";
 
@@ -47,13 +45,8 @@ export default function AppContent() {
       style={{ flex: 1, backgroundColor: theme.colors.background }}
     >
       <PaperProvider theme={theme}>
-        <StatusBar style={theme.dark ? "light" : "dark"} />
         <ErrorBoundary FallbackComponent={CrashScreen}>
-          <OverlayHost>
-            <StatusBar style="light" />
-            <MainStack />
-            <NoticeSnackbar />
-          </OverlayHost>
+          <RootNavigation />
         </ErrorBoundary>
       </PaperProvider>
     </KeyboardAvoidingView>

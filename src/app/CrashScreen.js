@@ -1,34 +1,15 @@
-import { StyleSheet } from "react-native";
-
-import EmptyState from "~/components/EmptyState";
-import PlantImage from "~/components/PlantImage";
-import ScrollScreen from "~/components/ScrollScreen";
-
-function renderArtwork(size) {
-  return (
-    <PlantImage
-      seedId="tulip"
-      potId="kintsugi"
-      stage="withered"
-      height={size * 0.75}
-      isCropped
-    />
-  );
-}
+import GradientScreen from "~/components/GradientScreen";
+import PlantEmptyState from "~/components/PlantEmptyState";
 
 export default function CrashScreen({ resetError }) {
   return (
-    <ScrollScreen contentStyle={styles.content}>
-      <EmptyState
-        renderArtwork={renderArtwork}
+    <GradientScreen gradient="rewardGradient">
+      <PlantEmptyState
+        plant={{ seedId: "tulip", potId: "kintsugi", stage: "withered" }}
         title="Something went wrong"
         message="This screen couldn’t be shown. Your alarms are still set, and your plants are safe."
         action={{ label: "Try again", icon: "refresh", onPress: resetError }}
       />
-    </ScrollScreen>
+    </GradientScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { paddingTop: 64 },
-});

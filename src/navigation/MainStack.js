@@ -6,7 +6,16 @@ import {
 import { createStackNavigator } from "@react-navigation/stack";
 import { useTheme } from "react-native-paper";
 
+import IconButton from "~/components/IconButton";
 import AlarmEditor from "~/scenes/AlarmEditor";
+import Bedside from "~/scenes/Bedside";
+import Diagnostics from "~/scenes/Diagnostics";
+import GoalDetail from "~/scenes/GoalDetail";
+import GoalEditor from "~/scenes/GoalEditor";
+import LocationEditor from "~/scenes/LocationEditor";
+import Practice from "~/scenes/Practice";
+import Settings from "~/scenes/Settings";
+import Statistics from "~/scenes/Statistics";
 
 import Header from "./Header";
 import MainTabs from "./MainTabs";
@@ -25,6 +34,20 @@ function getTabsOptions({ route }) {
   return {
     title: getFocusedRouteNameFromRoute(route) ?? TAB_ROUTES[0].name,
     headerRight: () => <TabHeaderActions />,
+  };
+}
+
+function getGoalDetailOptions({ navigation, route }) {
+  return {
+    title: "Goal",
+    headerRight: () => (
+      <IconButton
+        icon="pencil-outline"
+        label="Edit goal"
+        color="onSky"
+        onPress={() => navigation.navigate("GoalEditor", route.params)}
+      />
+    ),
   };
 }
 
@@ -53,6 +76,46 @@ export default function MainStack() {
           component={AlarmEditor}
           options={createEditorOptions("alarm")}
         />
+        <Stack.Screen
+          name="LocationEditor"
+          component={LocationEditor}
+          options={createEditorOptions("place")}
+        />
+        <Stack.Screen
+          name="GoalEditor"
+          component={GoalEditor}
+          options={createEditorOptions("goal")}
+        />
+        <Stack.Screen
+          name="GoalDetail"
+          component={GoalDetail}
+          options={getGoalDetailOptions}
+        />
+        <Stack.Screen
+          name="Settings"
+          component={Settings}
+          options={{ title: "Settings" }}
+        />
+        <Stack.Screen
+          name="Statistics"
+          component={Statistics}
+          options={{ title: "Progress" }}
+        />
+        <Stack.Screen
+          name="Diagnostics"
+          component={Diagnostics}
+          options={{ title: "Alarm check" }}
+        />
+        <Stack.Group
+          screenOptions={{
+            headerShown: false,
+            animation: "fade",
+            gestureEnabled: false,
+          }}
+        >
+          <Stack.Screen name="Practice" component={Practice} />
+          <Stack.Screen name="Bedside" component={Bedside} />
+        </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -2,10 +2,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 
 import TabBar from "./TabBar";
 import TAB_ROUTES from "./tabRoutes";
+import useRequestedGoal from "./useRequestedGoal";
 
 const Tabs = createBottomTabNavigator();
 
 export default function MainTabs() {
+  useRequestedGoal();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

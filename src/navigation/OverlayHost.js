@@ -3,35 +3,33 @@ import { Keyboard, StyleSheet, View } from "react-native";
 import { Portal } from "react-native-paper";
 
 import useActions from "~/hooks/useActions";
-import useAppStore from "~/hooks/useAppStore";
-
-import selectOverlay from "./selectOverlay";
+import useOverlay from "./useOverlay";
 
 /**
  * Covers children with the scene that the state demands. An overlay is not a route, so
  * no gesture removes it, and a form or dialog under it keeps what the user entered.
  */
 export default function OverlayHost({ children }) {
-  const { Scene, key, ...sceneProps } = useAppStore(selectOverlay) ?? {};
+  const overlay = useOverlay();
   const { setRingingAcknowledged } = useActions();
 
   useEffect(() => {
     Keyboard.dismiss();
     setRingingAcknowledged(false);
-  }, [Scene, key, setRingingAcknowledged]);
+  }, [overlay?.key, setRingingAcknowledged]);
 
   return (
     <>
-      <View aria-hidden={Boolean(Scene)} style={styles.content}>
+      <View aria-hidden={overlay !== null} style={styles.content}>
         <Portal.Host>{children}</Portal.Host>
       </View>
-      {Scene && (
+      {overlay && (
         <View
           testID="overlay"
           style={StyleSheet.absoluteFill}
           onTouchStart={() => setRingingAcknowledged(true)}
         >
-          <Scene key={key} {...sceneProps} />
+          {overlay}
         </View>
       )}
     </>

@@ -15,6 +15,8 @@ import useCalendarPreferences from "~/hooks/useCalendarPreferences";
 import { COMPACT_FONT_SCALE, PILL_RADIUS } from "~/theme/metrics";
 import useThemedStyles from "~/theme/useThemedStyles";
 
+import useSetSchedule from "./useSetSchedule";
+
 const PRESET_OPTIONS = REPEAT_PRESETS.map((preset) => ({
   value: preset,
   label: preset.name,
@@ -25,7 +27,8 @@ export default function RepeatDaysField() {
   const { field } = useController({ name: "repeatDays" });
   const { firstWeekday } = useCalendarPreferences();
   const selectedPreset = findRepeatPreset(field.value);
-  const setRepeatDays = field.onChange;
+  const setSchedule = useSetSchedule();
+  const setRepeatDays = (repeatDays) => setSchedule({ repeatDays });
 
   function renderToggle(weekday) {
     const isChecked = field.value.includes(weekday);

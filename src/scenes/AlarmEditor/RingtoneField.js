@@ -1,4 +1,3 @@
-import { useState } from "react";
 import { useController } from "react-hook-form";
 
 import ringtones from "~/assets/ringtones/ringtones.json";
@@ -6,6 +5,7 @@ import Dialog from "~/components/Dialog";
 import ListRow from "~/components/ListRow";
 import RingtoneList from "~/containers/RingtoneList";
 import useAppStore from "~/hooks/useAppStore";
+import useDialog from "~/hooks/useDialog";
 import { findById } from "~/lib/collections";
 
 export default function RingtoneField() {
@@ -13,9 +13,8 @@ export default function RingtoneField() {
   const defaultRingtoneId = useAppStore(
     ({ data }) => data.settings.defaultRingtoneId,
   );
-  const [isDialogOpen, setDialogOpen] = useState(false);
+  const { isOpen, openDialog, closeDialog } = useDialog();
   const { name } = findById(ringtones, field.value ?? defaultRingtoneId);
-  const closeDialog = () => setDialogOpen(false);
 
   return (
     <>
@@ -23,9 +22,9 @@ export default function RingtoneField() {
         icon="music-note"
         title="Ringtone"
         value={field.value ? name : `Default (${name})`}
-        onPress={() => setDialogOpen(true)}
+        onPress={openDialog}
       />
-      {isDialogOpen && (
+      {isOpen && (
         <Dialog
           title="Ringtone"
           actions={[{ label: "Done", variant: "filled", onPress: closeDialog }]}

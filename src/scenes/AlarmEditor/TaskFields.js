@@ -1,6 +1,8 @@
+import { useNavigation } from "@react-navigation/native";
 import { useController } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
+import Button from "~/components/Button";
 import Card from "~/components/Card";
 import Row from "~/components/Row";
 import SegmentedControl from "~/components/SegmentedControl";
@@ -18,6 +20,7 @@ const DIFFICULTY_OPTIONS = Object.entries(DIFFICULTIES).map(
 );
 
 export default function TaskFields() {
+  const navigation = useNavigation();
   const { field: taskType } = useController({ name: "taskType" });
   const { field: difficulty } = useController({ name: "difficulty" });
   return (
@@ -26,6 +29,17 @@ export default function TaskFields() {
         <Text role="heading" variant="titleMedium">
           Task to stop it
         </Text>
+        <Button
+          variant="text"
+          label="Try it"
+          isSmall
+          onPress={() =>
+            navigation.navigate("Practice", {
+              taskType: taskType.value,
+              difficulty: difficulty.value,
+            })
+          }
+        />
       </Row>
       <TaskTypePicker value={taskType.value} onChange={taskType.onChange} />
       <SegmentedControl

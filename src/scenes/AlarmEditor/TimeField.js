@@ -4,7 +4,7 @@ import TimeWheels from "~/components/TimeWheels";
 import useCalendarPreferences from "~/hooks/useCalendarPreferences";
 
 export default function TimeField() {
-  const { field } = useController({ name: "time" });
+  const { field } = useController({ name: "time", rules: { deps: ["date"] } });
   const { uses24HourClock } = useCalendarPreferences();
   return (
     <TimeWheels

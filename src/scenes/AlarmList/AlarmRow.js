@@ -8,13 +8,18 @@ import SwitchCard from "~/components/SwitchCard";
 import Text from "~/components/Text";
 import TimeDisplay from "~/containers/TimeDisplay";
 import { hasOpenRun } from "~/domain/alarms/alarmTransitions";
-import { formatRepeatDays } from "~/domain/alarms/repeatDays";
+import formatSchedule from "~/domain/alarms/formatSchedule";
+import { canBeSuspended } from "~/domain/alarms/suspension";
 import TASK_TYPES from "~/domain/tasks/taskTypes";
 import useActions from "~/hooks/useActions";
 import useAppStore from "~/hooks/useAppStore";
 import useCalendarPreferences from "~/hooks/useCalendarPreferences";
+import useClockValue from "~/hooks/useClockValue";
 import { formatTime } from "~/lib/format";
 import { FONT_FAMILIES } from "~/theme/typography";
+
+import SuspensionButton from "./SuspensionButton";
+import SuspensionNote from "./SuspensionNote";
 
 function AlarmRow({ alarm }) {
   const navigation = useNavigation();
@@ -22,7 +27,9 @@ function AlarmRow({ alarm }) {
   const isLocked = useAppStore(({ data }) => hasOpenRun(data, alarm.id));
   const { uses24HourClock, firstWeekday } = useCalendarPreferences();
   const task = TASK_TYPES[alarm.taskType];
-  const schedule = formatRepeatDays(alarm.repeatDays, firstWeekday);
+  const schedule = useClockValue((now) =>
+    formatSchedule(alarm, firstWeekday, now),
+  );
   const name = `${alarm.label || "Alarm"} at ${formatTime(alarm.time, uses24HourClock)}`;
   const color = alarm.enabled ? "onSurface" : "onSurfaceVariant";
 
@@ -44,6 +51,14 @@ function AlarmRow({ alarm }) {
         value: alarm.enabled,
         onChange: (enabled) => setAlarmEnabled({ alarmId: alarm.id, enabled }),
       }}
+      footer={
+        canBeSuspended(alarm) && (
+          <>
+            <SuspensionButton alarm={alarm} alarmName={name} />
+            <SuspensionNote alarm={alarm} />
+          </>
+        )
+      }
       style={styles.content}
       onPress={handlePress}
       onDelete={() => deleteAlarm(alarm.id)}

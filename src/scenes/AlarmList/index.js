@@ -1,18 +1,17 @@
 import { FlatList, StyleSheet, View } from "react-native";
 
-import EmptyState from "~/components/EmptyState";
 import FloatingButton from "~/components/FloatingButton";
-import PlantImage from "~/components/PlantImage";
-import NotificationPermissionBanner from "~/containers/NotificationPermissionBanner";
+import PlantEmptyState from "~/components/PlantEmptyState";
 import { isStandardAlarm } from "~/domain/alarms/alarmModel";
 import useAppStore from "~/hooks/useAppStore";
 import { FLOATING_BUTTON_INSET, SCREEN_MARGIN } from "~/theme/metrics";
 
+import AlarmBanners from "./AlarmBanners";
 import AlarmRow from "./AlarmRow";
-import MissedAlarmBanner from "./MissedAlarmBanner";
 import NextAlarmSummary from "./NextAlarmSummary";
+import QuickActions from "./QuickActions";
 import SkyBackdrop from "./SkyBackdrop";
-import SnoozeBanners from "./SnoozeBanners";
+import StreakCard from "./StreakCard";
 
 function selectListedAlarms({ data }) {
   return data.alarms
@@ -25,18 +24,6 @@ function renderAlarm({ item }) {
     <View style={styles.section}>
       <AlarmRow alarm={item} />
     </View>
-  );
-}
-
-function renderEmptyArtwork(size) {
-  return (
-    <PlantImage
-      seedId="sunflower"
-      potId="alarm-clock"
-      stage="sprout"
-      height={size * 0.78}
-      isCropped
-    />
   );
 }
 
@@ -64,15 +51,21 @@ export default function AlarmList({ navigation }) {
               <NextAlarmSummary hasAlarms={hasAlarms} />
             </SkyBackdrop>
             <View style={styles.section}>
-              <SnoozeBanners />
-              {hasAlarms && <NotificationPermissionBanner />}
-              <MissedAlarmBanner />
+              <AlarmBanners />
+              {hasAlarms && <StreakCard />}
+              {hasAlarms && <QuickActions />}
             </View>
           </>
         }
+        ListFooterComponent={hasAlarms ? null : QuickActions}
+        ListFooterComponentStyle={styles.section}
         ListEmptyComponent={
-          <EmptyState
-            renderArtwork={renderEmptyArtwork}
+          <PlantEmptyState
+            plant={{
+              seedId: "sunflower",
+              potId: "alarm-clock",
+              stage: "sprout",
+            }}
             title="No alarms yet"
             message="Solve a short task to stop each alarm, and earn coins for your greenhouse."
             action={addAction}
@@ -85,7 +78,7 @@ export default function AlarmList({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  list: { flexGrow: 1, gap: 12 },
+  list: { flexGrow: 1, gap: 12, paddingBottom: 12 },
   listWithButton: { paddingBottom: FLOATING_BUTTON_INSET },
   section: { gap: 12, paddingHorizontal: SCREEN_MARGIN },
 });

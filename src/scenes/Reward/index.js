@@ -1,25 +1,38 @@
-import { StatusBar } from "expo-status-bar";
 import { useState } from "react";
-import { StyleSheet } from "react-native";
-import { useTheme } from "react-native-paper";
+import { StyleSheet, View } from "react-native";
 
 import motivationalLines from "~/assets/motivationalLines.json";
 import Button from "~/components/Button";
 import GradientScreen from "~/components/GradientScreen";
+import ShortcutCard from "~/components/ShortcutCard";
 import Text from "~/components/Text";
 import useAnnouncement from "~/components/useAnnouncement";
+import getSuggestedDifficulty from "~/domain/alarms/getSuggestedDifficulty";
+import { getShortcut } from "~/domain/tasks/mathTask";
 import useActions from "~/hooks/useActions";
+import useAppStore from "~/hooks/useAppStore";
 import useBackPress from "~/hooks/useBackPress";
 import useServices from "~/hooks/useServices";
+import { findById } from "~/lib/collections";
 import { formatCount } from "~/lib/format";
 import { pickElement } from "~/lib/random";
 import useIsCompactHeight from "~/theme/useIsCompactHeight";
 
 import BalanceCounter from "./BalanceCounter";
+import DifficultySuggestion from "./DifficultySuggestion";
+import GoalCard from "./GoalCard";
 import RewardAnimation from "./RewardAnimation";
 
 export default function Reward({ reward }) {
-  const theme = useTheme();
+  const run = useAppStore(({ data }) => findById(data.alarmRuns, reward.refId));
+  const alarm = useAppStore(({ data }) => findById(data.alarms, run?.alarmId));
+  // Decided once, so that accepting a suggestion does not resize the animation.
+  const [hasAdvice] = useState(() =>
+    Boolean(
+      getShortcut(run?.lastWrongItem) ??
+      (alarm && getSuggestedDifficulty(alarm)),
+    ),
+  );
   const isCompact = useIsCompactHeight();
   const { random } = useServices();
   const { dismissReward } = useActions();
@@ -35,11 +48,10 @@ export default function Reward({ reward }) {
   return (
     <GradientScreen
       gradient="rewardGradient"
-      hasStars={theme.dark}
+
       footer={<Button label="Continue" onPress={handleContinue} />}
     >
-      <StatusBar style={theme.dark ? "light" : "dark"} />
-      <RewardAnimation height={isCompact ? 150 : 270} />
+      <RewardAnimation height={isCompact || hasAdvice ? 150 : 290} />
       <Text role="heading" variant="displaySmall" isCentered>
         {title}
       </Text>
@@ -47,11 +59,17 @@ export default function Reward({ reward }) {
         {motivationalLine}
       </Text>
       <BalanceCounter amount={reward.amount} />
+      <View style={styles.cards}>
+        <ShortcutCard item={run?.lastWrongItem} />
+        {alarm && <DifficultySuggestion alarm={alarm} run={run} />}
+        <GoalCard reward={reward} />
+      </View>
     </GradientScreen>
   );
 }
 
 const styles = StyleSheet.create({
+  cards: { gap: 10, marginTop: "auto" },
   motivationalLine: {
     marginHorizontal: 16,
     marginBottom: 4,

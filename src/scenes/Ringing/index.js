@@ -17,7 +17,7 @@ export default function Ringing({ run }) {
   useBackPress();
 
   return (
-    <GradientScreen gradient="ringingGradient" hasStars>
+    <GradientScreen gradient="ringingGradient">
       <View style={{ marginBottom: isCompact ? 0 : 10 }}>
         <CurrentTimeDisplay
           variant={isCompact ? "headlineMedium" : "displayLarge"}
