@@ -2,10 +2,13 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import { SECOND_MS } from "~/lib/time";
 import createAudio from "~/services/audio/createAudio";
+import createGeocoder from "~/services/geocoding/createGeocoder";
 import createRandom from "~/services/random/createRandom";
 import createSimulator from "~test/fakes/createSimulator";
 
+import createBrowserFiles from "./createBrowserFiles";
 import createScenarioEntries from "./sampleData/createScenarioEntries";
+import { HOME_POSITION } from "./sampleData/createTypicalData";
 
 /** A browser refuses to play audio until the user has interacted with the page. */
 function createBrowserAudio() {
@@ -30,15 +33,24 @@ export default function createPreviewSimulator(searchParams) {
       uses24HourClock: searchParams.get("clock") !== "12",
       firstWeekday: 1,
     },
+    permissions:
+      scenario === "firstLaunch"
+        ? { notifications: "undetermined", location: "undetermined" }
+        : {},
     outputAudio: createBrowserAudio(),
     // A scenario lives in the fake storage, so it never overwrites the preview's own data.
     storageEntries: scenario ? createScenarioEntries(scenario, now) : undefined,
     serviceOverrides: {
+      files: createBrowserFiles(),
+      geocoder: createGeocoder(),
       random: createRandom(),
       ...(!scenario && { storage: AsyncStorage }),
     },
   });
 
+  if (scenario !== "empty") {
+    simulator.services.location.controls.setDevicePosition(HOME_POSITION);
+  }
   setInterval(() => simulator.advanceTime(0), SECOND_MS);
   return simulator;
 }

@@ -5,9 +5,28 @@ import Card from "~/components/Card";
 import CommandButtons from "./CommandButtons";
 import SettingSwitch from "./SettingSwitch";
 
+const CONDITION_LABELS = {
+  notificationSound: "Notification sound",
+  exactAlarms: "Exact alarms",
+  fullScreen: "Full-screen alerts",
+  batteryOptimization: "Unrestricted battery",
+  alarmVolume: "Audible alarm volume",
+};
+const LOCATION_STATUS_LABELS = {
+  isServiceEnabled: "Location service",
+  isPrecise: "Precise location",
+};
+
 export default function DeviceSection({ simulator, snapshot }) {
   const { device, storage } = simulator.services;
-  const { isAppActive, notificationPermission, storageFailures } = snapshot;
+  const {
+    conditions,
+    isAppActive,
+    isOnline,
+    locationPermission,
+    notificationPermission,
+    storageFailures,
+  } = snapshot;
   return (
     <Card title={`Device (${device.platform})`}>
       <CommandButtons
@@ -27,6 +46,27 @@ export default function DeviceSection({ simulator, snapshot }) {
               notifications: isGranted ? "granted" : "denied",
             })
           }
+        />
+        {Object.entries(conditions).map(([id, isSatisfied]) => (
+          <SettingSwitch
+            key={id}
+            label={CONDITION_LABELS[id]}
+            value={isSatisfied}
+            onChange={(value) => simulator.setConditions({ [id]: value })}
+          />
+        ))}
+        {Object.entries(LOCATION_STATUS_LABELS).map(([key, label]) => (
+          <SettingSwitch
+            key={key}
+            label={label}
+            value={locationPermission[key]}
+            onChange={(value) => simulator.setLocationStatus({ [key]: value })}
+          />
+        ))}
+        <SettingSwitch
+          label="Online"
+          value={isOnline}
+          onChange={simulator.setOnline}
         />
         {storageFailures && (
           <SettingSwitch

@@ -3,6 +3,7 @@ import moment from "moment";
 import Card from "~/components/Card";
 import Text from "~/components/Text";
 import getNextRing from "~/domain/alarms/getNextRing";
+import { getActiveGoals } from "~/domain/goals/goalModel";
 import { DAY_MS, HOUR_MS, MINUTE_MS } from "~/lib/time";
 
 import CommandButtons from "./CommandButtons";
@@ -17,7 +18,13 @@ export default function TimeSection({ simulator, snapshot }) {
         {playingRingtoneId ? `playing ${playingRingtoneId}` : "silent"}
       </Text>
       <CommandButtons
-        commands={{ "Jump to next alarm": createJump(getNextRing(data, now)) }}
+        commands={{
+          "Jump to next alarm": createJump(getNextRing(data, now)),
+          "Jump to deadline": createJump(
+            getActiveGoals(data).find(({ state }) => state === "growing")
+              ?.deadline,
+          ),
+        }}
       />
       <CommandButtons
         commands={{

@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 
 import DeviceSection from "./DeviceSection";
+import LocationSection from "./LocationSection";
 import NotificationSection from "./NotificationSection";
 import TimeSection from "./TimeSection";
 import useDeviceSnapshot from "./useDeviceSnapshot";
@@ -17,12 +18,13 @@ export default function SimulatorPanel({ simulator }) {
       {snapshot && (
         <>
           <TimeSection simulator={simulator} snapshot={snapshot} />
-          <DeviceSection simulator={simulator} snapshot={snapshot} />
+          <LocationSection simulator={simulator} snapshot={snapshot} />
           <NotificationSection
             title="Delivered"
             notifications={snapshot.deliveredNotifications}
             onTap={simulator.tapNotification}
           />
+          <DeviceSection simulator={simulator} snapshot={snapshot} />
           <NotificationSection
             title="Pending"
             notifications={snapshot.scheduledNotifications}

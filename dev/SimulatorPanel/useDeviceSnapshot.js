@@ -1,7 +1,8 @@
 import { useEffect, useState } from "react";
 
 async function readSnapshot(simulator) {
-  const { appState, clock, notifier, storage } = simulator.services;
+  const { appState, clock, diagnostics, location, network, notifier, storage } =
+    simulator.services;
   return {
     now: clock.getNow(),
     isAppActive: appState.isActive(),
@@ -9,6 +10,11 @@ async function readSnapshot(simulator) {
     notificationPermission: await notifier.getPermission(),
     scheduledNotifications: await simulator.getScheduledNotifications(),
     deliveredNotifications: await simulator.getDeliveredNotifications(),
+    conditions: await diagnostics.getConditions(),
+    locationPermission: await location.getPermission(),
+    position: location.controls.getDevicePosition(),
+    trackingMode: location.controls.getTrackingMode(),
+    isOnline: network.isOnline(),
     storageFailures: storage.controls?.getFailures(),
     // Absent while the app is killed; the hook then keeps the last known data.
     ...(simulator.getApp() && {

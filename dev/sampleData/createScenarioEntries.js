@@ -1,7 +1,23 @@
 import { buildData, buildStorageEntries } from "~test/builders";
+import createHeavyUseData from "~test/sampleData/createHeavyUseData";
+
+import createTypicalData from "./createTypicalData";
 
 const SCENARIOS = {
   empty: () => buildStorageEntries(buildData()),
+  typical: (now) => buildStorageEntries(createTypicalData(now), now),
+  large: (now) =>
+    buildStorageEntries(
+      {
+        ...createHeavyUseData({ now, yearCount: 10 }),
+        geoAlarms: createTypicalData(now).geoAlarms,
+      },
+      now,
+    ),
+  firstLaunch: () => ({}),
+  damaged: () => ({
+    state: buildStorageEntries(buildData()).state.slice(0, 100),
+  }),
 };
 
 /** Returns the storage entries of the named scenario. */

@@ -5,6 +5,13 @@ const {
   solveMathProblems,
 } = require("../preview/pageActions");
 
+const {
+  createSteps,
+  scrollToText,
+  selectOption,
+  simulate,
+} = require("./steps");
+
 const RING_TIME = "2027-01-11T06:00:00Z";
 const LONGEST_LABEL = "Take the neighbors’ dog to the long park";
 
@@ -34,6 +41,63 @@ function createRingingState(options, continueFromRinging) {
 }
 
 module.exports = {
+  alarms: {},
+  "alarms-large": { scenario: "large" },
+  "alarms-silent-mode": {
+    scenario: "empty",
+    platform: "ios",
+    prepare: addAlarm,
+  },
+  "alarms-nap-dialog": { prepare: createSteps("Nap") },
+  "alarms-nap": { prepare: createSteps("Nap", "20 minutes") },
+  "alarms-skip-dialog": { prepare: createSteps(/^Skip or pause Work/) },
+  "alarms-skipped": {
+    prepare: createSteps(/^Skip or pause Work/, /^Skip the next/),
+  },
+  "alarms-pause-dialog": {
+    prepare: createSteps(/^Skip or pause Work/, /^Pause until/),
+  },
+  "alarm-editor-shifts": {
+    prepare: createSteps(
+      "Add alarm",
+      "More options",
+      selectOption("Shifts"),
+      scrollToText("“Still awake?” check"),
+    ),
+  },
+  "awake-check": {
+    scenario: "empty",
+    prepare: createSteps(
+      "Add alarm",
+      "More options",
+      (page) => page.getByRole("switch", { name: "Still awake check" }).click(),
+      "Save alarm",
+      simulate("setTime", RING_TIME),
+      solveMathProblems,
+      simulate("advanceTime", 310_000),
+    ),
+  },
+  "reward-with-goal": {
+    prepare: createSteps(simulate("setTime", RING_TIME), solveMathProblems),
+  },
+  "reward-with-shortcut": {
+    prepare: createSteps(
+      simulate("setTime", RING_TIME),
+      (page) => enterMathAnswer(page, 99999),
+      solveMathProblems,
+    ),
+  },
+  "reward-with-suggestion": createRingingState({}, async (page) => {
+    for (const day of [12, 13, 14, 15]) {
+      await createSteps(
+        solveMathProblems,
+        "Continue",
+        simulate("setTime", `2027-01-${day}T06:00:00Z`),
+      )(page);
+    }
+    await solveMathProblems(page);
+  }),
+  bedside: { prepare: createSteps("Bedside") },
   "alarms-empty": { scenario: "empty" },
   "alarms-longest-text": {
     scenario: "empty",

@@ -25,6 +25,7 @@ function recordAudioElements() {
 test("an alarm rings audibly and pays, and both survive a reload", async () => {
   const page = await openPreview({});
   await page.evaluate(recordAudioElements);
+  await pressButton(page, "Skip");
   await addWeekdayAlarm(page);
   await pressButton(page, "Jump to next alarm");
   await page.waitForFunction(() =>
