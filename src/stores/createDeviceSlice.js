@@ -38,6 +38,7 @@ export default function createDeviceSlice({ set, get, services }) {
     calendarPreferences: device.getCalendarPreferences(),
     notificationPermission: { isGranted: false, canAskAgain: true },
     locationPermission: {
+      isUnknown: true,
       access: "denied",
       canAskAgain: true,
       isPrecise: true,

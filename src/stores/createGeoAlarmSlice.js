@@ -16,6 +16,10 @@ import { addPosition, INITIAL_MOTION } from "~/domain/geoAlarms/motion";
 import { findById } from "~/lib/collections";
 
 import createUndoableDeletion from "./createUndoableDeletion";
+import {
+  readMotionAnchor,
+  writeMotionAnchor,
+} from "./persistence/motionAnchor";
 
 function isNewlyAwaitingExit({ id, enabled, state, armedAt }, previousAlarms) {
   const previousAlarm = findById(previousAlarms, id);
@@ -27,7 +31,7 @@ function isNewlyAwaitingExit({ id, enabled, state, armedAt }, previousAlarms) {
 }
 
 export default function createGeoAlarmSlice(dependencies) {
-  const { set, get, createAction } = dependencies;
+  const { set, get, services, createAction } = dependencies;
   /** Like createAction, and tells the user when transition finds an alarm set from inside its circle. */
   function createArmingAction(transition) {
     const runAction = createAction(transition);
@@ -51,7 +55,6 @@ export default function createGeoAlarmSlice(dependencies) {
   const applyPositionToAlarms = createArmingAction(applyPosition);
 
   return {
-    // Positions stay in memory and are never stored.
     motion: INITIAL_MOTION,
     // The number of visible scenes that show the position.
     positionViewerCount: 0,
@@ -61,12 +64,21 @@ export default function createGeoAlarmSlice(dependencies) {
       set({ positionViewerCount: get().positionViewerCount + 1 });
       return () => set({ positionViewerCount: get().positionViewerCount - 1 });
     },
-    reportPositions(positions) {
+    async reportPositions(positions) {
+      if (get().motion.anchor === null && !get().isAppActive) {
+        set({
+          motion: {
+            ...get().motion,
+            anchor: await readMotionAnchor(services.storage),
+          },
+        });
+      }
       for (const position of positions) {
         applyPositionToAlarms(position);
         set({ motion: addPosition(get().motion, position) });
       }
     },
+    storeMotionAnchor: (anchor) => writeMotionAnchor(services.storage, anchor),
     reportGeofenceEvent: createArmingAction(applyGeofenceEvent),
     saveGeoAlarm: createArmingAction(saveGeoAlarm),
     setGeoAlarmEnabled: createArmingAction(setGeoAlarmEnabled),

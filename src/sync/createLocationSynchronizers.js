@@ -9,11 +9,30 @@ export default function createLocationSynchronizers(
   { clock, location, notifier },
 ) {
   // Monitoring stays registered while location is switched off, so it resumes without the app.
+  // The result is undefined if the permission could not be read.
   function getMonitoredAlarms() {
     const { data, locationPermission } = store.getState();
+    if (locationPermission.isUnknown) {
+      return undefined;
+    }
     return locationPermission.access === "always"
       ? data.geoAlarms.filter(({ enabled }) => enabled)
       : [];
+  }
+
+  function getTargetTrackingMode() {
+    const geoAlarms = getMonitoredAlarms();
+    return (
+      geoAlarms &&
+      getTrackingMode(geoAlarms, store.getState().motion, clock.getNow())
+    );
+  }
+
+  // The anchor is a position, so it is stored only while an alarm is monitored.
+  function getTargetAnchor() {
+    return getMonitoredAlarms()?.length === 0
+      ? null
+      : (store.getState().motion.anchor ?? undefined);
   }
 
   function needsForegroundWatch() {
@@ -54,7 +73,7 @@ export default function createLocationSynchronizers(
     createSynchronizer({
       name: "syncGeofences",
       getTarget: () =>
-        getMonitoredAlarms().map(({ id, lat, lng, radiusM }) => ({
+        getMonitoredAlarms()?.map(({ id, lat, lng, radiusM }) => ({
           id,
           lat,
           lng,
@@ -64,13 +83,13 @@ export default function createLocationSynchronizers(
     }),
     createSynchronizer({
       name: "syncTrackingMode",
-      getTarget: () =>
-        getTrackingMode(
-          getMonitoredAlarms(),
-          store.getState().motion,
-          clock.getNow(),
-        ),
+      getTarget: getTargetTrackingMode,
       applyTarget: (mode) => location.setTrackingMode(mode),
+    }),
+    createSynchronizer({
+      name: "syncMotionAnchor",
+      getTarget: getTargetAnchor,
+      applyTarget: store.getState().storeMotionAnchor,
     }),
     createSynchronizer({
       name: "syncForegroundWatch",

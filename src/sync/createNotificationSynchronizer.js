@@ -10,7 +10,8 @@ export default function createNotificationSynchronizer(
   { notifier, clock },
 ) {
   // After a force-stop, Android still lists notifications whose system alarms are gone.
-  let shouldRescheduleAll = true;
+  // Only the user can start a force-stopped app, so a headless start need not reschedule.
+  let hasRescheduledAll = false;
 
   function getTarget() {
     // Without this, an occurrence that became due since the last tick would be cancelled.
@@ -23,6 +24,7 @@ export default function createNotificationSynchronizer(
       }),
       activeSubjectKeys: getActiveSubjectKeys(state.data),
       isRingingAcknowledged: state.isRingingAcknowledged,
+      isAppActive: state.isAppActive,
       hasPermission: state.notificationPermission.isGranted,
     };
   }
@@ -40,7 +42,14 @@ export default function createNotificationSynchronizer(
     );
   }
 
-  async function applyTarget({ plan, activeSubjectKeys }) {
+  async function applyTarget({
+    plan,
+    activeSubjectKeys,
+    isAppActive,
+    hasPermission,
+  }) {
+    const shouldRescheduleAll =
+      isAppActive && hasPermission && !hasRescheduledAll;
     try {
       const now = clock.getNow();
       await syncNotifications(notifier, {
@@ -49,7 +58,7 @@ export default function createNotificationSynchronizer(
         now,
         shouldRescheduleAll,
       });
-      shouldRescheduleAll = false;
+      hasRescheduledAll ||= shouldRescheduleAll;
       store.getState().setSchedulingFailed(false);
     } catch (error) {
       store.getState().setSchedulingFailed(true);

@@ -5,6 +5,7 @@ import logError from "~/lib/logError";
  * Keeps one aspect of the device equal to a target derived from the store.
  * applyTarget(target) runs one call at a time, and only when the JSON value from
  * getTarget() has changed, the previous call failed, or invalidateTarget was called.
+ * A target of undefined means that it is not known yet, and leaves the device as it is.
  */
 export default function createSynchronizer({ name, getTarget, applyTarget }) {
   const queue = createTaskQueue();
@@ -16,7 +17,7 @@ export default function createSynchronizer({ name, getTarget, applyTarget }) {
     try {
       const target = getTarget();
       const targetJson = JSON.stringify(target);
-      if (targetJson !== appliedTargetJson) {
+      if (target !== undefined && targetJson !== appliedTargetJson) {
         appliedTargetJson = targetJson;
         await applyTarget(target);
       }
