@@ -1,9 +1,8 @@
-const { name, slug, version, icon } = require("../app.config");
+const { name, slug, version } = require("../app.config");
 
 module.exports = {
   name,
   slug,
   version,
   platforms: ["web"],
-  web: { favicon: `../${icon}` },
 };

@@ -3,6 +3,8 @@ import lottieWasm from "@lottiefiles/dotlottie-web/dist/dotlottie-player.wasm";
 import { registerRootComponent } from "expo";
 import { Asset } from "expo-asset";
 
+import appIcon from "~/assets/images/app/icon.png";
+
 import "./browser.css";
 import createPreviewSimulator from "./createPreviewSimulator";
 import Preview from "./Preview";
@@ -16,6 +18,13 @@ window.addEventListener("unhandledrejection", (event) => {
     event.preventDefault();
   }
 });
+
+document.head.append(
+  Object.assign(document.createElement("link"), {
+    rel: "icon",
+    href: Asset.fromModule(appIcon).uri,
+  }),
+);
 
 const searchParams = new URLSearchParams(window.location.search);
 const simulator = createPreviewSimulator(searchParams);

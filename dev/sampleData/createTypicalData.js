@@ -54,7 +54,7 @@ export default function createTypicalData(now) {
         repeatDays: [0],
         taskType: "typing",
       },
-      { time: "05:15", label: "Airport", taskType: "typing", enabled: false },
+      { time: "11:45", label: "Airport", taskType: "typing", enabled: false },
     ],
   });
   const armedAt = data.alarms[0].createdAt;

@@ -35,7 +35,7 @@ export default function Banner({
           {title}
         </Text>
         <Text color={contentColor}>{message}</Text>
-        <Row canWrap style={styles.actions}>
+        <Row canWrap gap={0} style={styles.actions}>
           {actions.map(({ label, onPress }) => (
             <Touchable
               key={label}
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderRadius: CARD_RADIUS,
   },
   content: { flex: 1, gap: 2 },
-  actions: { rowGap: 0, columnGap: 24, marginTop: -4 },
-  action: { justifyContent: "center", maxWidth: "100%" },
+  actions: { marginTop: -4 },
+  action: { justifyContent: "center", maxWidth: "100%", marginRight: 20 },
   actionLabel: { textDecorationLine: "underline" },
 });

@@ -19,7 +19,13 @@ export default function EmptyState({
   const size = (useIsCompactHeight() ? 104 : 190) * (isProminent ? 1.55 : 1);
   return (
     <View style={styles.container}>
-      <View style={[styles.circle, { width: size, height: size }]}>
+      <View
+        style={[
+          styles.circle,
+          isProminent && styles.prominentCircle,
+          { width: size, height: size },
+        ]}
+      >
         {renderArtwork(size)}
       </View>
       <Text
@@ -56,6 +62,11 @@ const buildStyles = ({ colors }) => ({
     marginBottom: 8,
     borderRadius: PILL_RADIUS,
     backgroundColor: colors.primaryContainer,
+  },
+  prominentCircle: {
+    backgroundColor: colors.surface,
+    boxShadow: "0 0 0 14px rgba(255, 212, 59, 0.18)",
+    marginBottom: 24,
   },
   message: { maxWidth: 300 },
   action: { marginTop: 12 },

@@ -10,6 +10,8 @@ import Stars from "./Stars";
 /** A ScrollScreen without a header. gradient is the name of a theme gradient. */
 export default function GradientScreen({
   gradient,
+  extendsUnderStatusBar = false,
+  contentStyle,
 
   ...scrollScreenProps
 }) {
@@ -17,14 +19,18 @@ export default function GradientScreen({
   const isLight = gradient === "rewardGradient" && !dark;
   const hasStars = !isLight && gradient !== "arrivalGradient";
   const insets = useSafeAreaInsets();
+  const topInset = { paddingTop: insets.top };
   return (
     <LinearGradient
       colors={colors[gradient]}
-      style={[styles.screen, { paddingTop: insets.top }]}
+      style={[styles.screen, !extendsUnderStatusBar && topInset]}
     >
       <StatusBar style={isLight ? "dark" : "light"} />
       {hasStars && <Stars height={260} />}
-      <ScrollScreen {...scrollScreenProps} />
+      <ScrollScreen
+        contentStyle={[extendsUnderStatusBar && topInset, contentStyle]}
+        {...scrollScreenProps}
+      />
     </LinearGradient>
   );
 }

@@ -48,7 +48,7 @@ export default function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 50 },
+  row: { flexDirection: "row", alignItems: "center", gap: 12, minHeight: 48 },
   content: { flex: 1, paddingVertical: 8 },
   titleLine: {
     flexDirection: "row",

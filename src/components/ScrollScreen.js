@@ -12,7 +12,9 @@ export default function ScrollScreen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const bottomInset = { paddingBottom: insets.bottom + SCREEN_MARGIN };
+  const bottomInset = {
+    paddingBottom: Math.max(insets.bottom + 4, SCREEN_MARGIN),
+  };
   return (
     <View style={style}>
       <ScrollView

@@ -77,7 +77,9 @@ export function formatDistance(distanceM) {
   if (roundedM < 1000) {
     return `${roundedM} m`;
   }
-  const stepM = roundedM < 10_000 ? 50 : 1000;
+  // A radius is a multiple of 50 m and is shown exactly.
+  const nearStepM = distanceM % 50 === 0 ? 50 : 100;
+  const stepM = roundedM < 10_000 ? nearStepM : 1000;
   return `${formatNumber((Math.round(distanceM / stepM) * stepM) / 1000)} km`;
 }
 

@@ -64,7 +64,10 @@ export default function MainStack() {
     colors: { ...DefaultTheme.colors, background: colors.background },
   };
   return (
-    <NavigationContainer theme={navigationTheme}>
+    <NavigationContainer
+      theme={navigationTheme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen
           name="Tabs"

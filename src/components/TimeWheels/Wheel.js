@@ -58,5 +58,5 @@ export default function Wheel({ label, options, value, onChange, testID }) {
 const styles = StyleSheet.create({
   wheel: { overflow: "hidden" },
   // Trims the part of the picker in which items have faded out.
-  picker: { marginVertical: -20 },
+  picker: { marginVertical: -24 },
 });

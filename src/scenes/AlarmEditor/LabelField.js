@@ -40,7 +40,7 @@ const buildStyles = ({ colors, fonts }) => ({
     ...fonts.default,
     flex: 1,
     minWidth: 0,
-    minHeight: 50,
+    minHeight: 48,
     paddingRight: 4,
     fontSize: 14,
     color: colors.onSurface,

@@ -1,6 +1,7 @@
 import { useWatch } from "react-hook-form";
 import { StyleSheet } from "react-native";
 
+import Badge from "~/components/Badge";
 import IconButton from "~/components/IconButton";
 import ListRow from "~/components/ListRow";
 import Row from "~/components/Row";
@@ -69,18 +70,26 @@ export default function ShiftPatternField({ value, onChange }) {
         allowsPastDates
         {...getInputProps("startDate")}
       />
-      <ListRow
+      <ListRow icon="alarm" title="Next five rings" />
+      <Row
         accessible
-        icon="alarm"
-        title="Next five rings"
-        description={occurrences
-          .map((occurrence) => formatWeekdayAndDate(occurrence, now))
-          .join(", ")}
-      />
+        testID="shift-preview"
+        canWrap
+        gap={6}
+        style={styles.preview}
+      >
+        {occurrences.map((occurrence) => (
+          <Badge
+            key={occurrence.getTime()}
+            label={formatWeekdayAndDate(occurrence, now)}
+          />
+        ))}
+      </Row>
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  preview: { marginLeft: 36, marginBottom: 8 },
   count: { minWidth: 24 },
 });

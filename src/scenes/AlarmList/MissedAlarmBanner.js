@@ -24,7 +24,7 @@ export default function MissedAlarmBanner() {
         runs.length === 1 ? "Missed alarm" : `${runs.length} missed alarms`
       }
       message={runs.length === 1 ? description : `Latest: ${description}`}
-      actions={[{ label: "Got it", onPress: acknowledgeMissedRuns }]}
+      actions={[{ label: "Clear", onPress: acknowledgeMissedRuns }]}
     />
   );
 }

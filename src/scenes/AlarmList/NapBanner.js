@@ -14,7 +14,7 @@ export default function NapBanner() {
   }
   return (
     <Banner
-      tone="tertiary"
+      tone="primary"
       icon="timer-outline"
       title="Enjoy your nap"
       message={`Rings at ${formatClockTime(nap.fixedAt)}.`}

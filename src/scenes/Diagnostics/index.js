@@ -4,6 +4,7 @@ import ScrollScreen from "~/components/ScrollScreen";
 import SilentModeBanner from "~/containers/SilentModeBanner";
 import useAlarmConditions from "~/hooks/useAlarmConditions";
 import useAppStore from "~/hooks/useAppStore";
+import { sortBy } from "~/lib/collections";
 
 import TestAlarmButton from "./TestAlarmButton";
 import Verdict from "./Verdict";
@@ -24,9 +25,11 @@ export default function Diagnostics() {
         failureCount={conditions.filter(({ advice }) => advice).length}
       />
       <ListCard>
-        {conditions.map((condition) => (
-          <ConditionRow key={condition.id} condition={condition} />
-        ))}
+        {sortBy(conditions, ({ advice }) => (advice ? 0 : 1)).map(
+          (condition) => (
+            <ConditionRow key={condition.id} condition={condition} />
+          ),
+        )}
       </ListCard>
       <SilentModeBanner />
     </ScrollScreen>

@@ -32,8 +32,7 @@ export default function GoalCountdown({ goal }) {
         color={isDue ? "warning" : "onSurfaceVariant"}
         isCentered
       >
-        {isDue ? "Fully grown. Withers" : "Deadline"} ·{" "}
-        {formatDayAndTime(endTime, now)}
+        {isDue ? "Withers" : "Deadline"} · {formatDayAndTime(endTime, now)}
       </Text>
       <Row>
         <Statistic value={dayCount} label={pluralizeNoun("day", dayCount)} />

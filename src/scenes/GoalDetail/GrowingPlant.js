@@ -28,7 +28,7 @@ const HEIGHT_FRACTIONS = {
 
 export default function GrowingPlant({ goal }) {
   const stage = getPlantStage(goal, useCurrentTime());
-  const sceneHeight = useIsCompactHeight() ? 180 : 300;
+  const sceneHeight = useIsCompactHeight() ? 180 : 284;
   const growth = useSharedValue(1);
   const swayPhase = useSharedValue(0);
   const plantStyle = useAnimatedStyle(() => ({

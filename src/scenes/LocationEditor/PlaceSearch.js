@@ -18,7 +18,7 @@ function getSearchHint({ status, places }) {
   }
   if (status === "finished" && places.length === 0) {
     return {
-      label: "No match. Try a nearby station or town, or drop a pin.",
+      label: "No match. You can drop a pin instead.",
       icon: "map-search-outline",
     };
   }

@@ -8,9 +8,6 @@ import { formatDate, formatDistance, formatDuration } from "~/lib/format";
 
 function formatProximity(geoAlarm, motion, now) {
   const position = getLatestPosition(motion);
-  if (geoAlarm.state !== "armed") {
-    return "Rings when you return";
-  }
   if (!position) {
     return null;
   }
@@ -38,15 +35,17 @@ export default function getStatusBadge(
   if (status === "inactive") {
     return { label: "Inactive", tone: "error" };
   }
-  const proximity = formatProximity(geoAlarm, motion, now);
-  if (status === "foregroundOnly") {
+  if (geoAlarm.state !== "armed") {
     return {
-      label: [proximity, "Keep app open"].filter(Boolean).join(" · "),
-      tone: "warning",
+      label: "Rings when you return",
+      tone: status === "active" ? "primary" : "warning",
     };
   }
-  return {
-    label: proximity ?? "Active",
-    tone: geoAlarm.state === "armed" ? "success" : "primary",
-  };
+  const proximity = formatProximity(geoAlarm, motion, now);
+  return status === "active"
+    ? { label: proximity ?? "Active", tone: "success" }
+    : {
+        label: ["Only while open", proximity].filter(Boolean).join(" · "),
+        tone: "warning",
+      };
 }

@@ -48,10 +48,13 @@ export default function Reward({ reward }) {
   return (
     <GradientScreen
       gradient="rewardGradient"
+      extendsUnderStatusBar
 
       footer={<Button label="Continue" onPress={handleContinue} />}
     >
-      <RewardAnimation height={isCompact || hasAdvice ? 150 : 290} />
+      <RewardAnimation
+        height={(isCompact ? 160 : 310) * (hasAdvice ? 0.7 : 1)}
+      />
       <Text role="heading" variant="displaySmall" isCentered>
         {title}
       </Text>

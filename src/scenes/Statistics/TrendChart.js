@@ -23,8 +23,8 @@ export default function TrendChart({ points, metricName, now }) {
   const { colors } = useTheme();
   const [width, setWidth] = useState(0);
   const values = points.map(({ value }) => value);
-  const minValue = Math.floor(Math.min(...values));
-  const maxValue = Math.max(minValue + 1, Math.ceil(Math.max(...values)));
+  const minValue = Math.max(0, Math.ceil(Math.min(...values)) - 1);
+  const maxValue = Math.floor(Math.max(...values)) + 1;
   const bottom = PLOT_HEIGHT - PLOT_PADDING;
   const pixels = values.map((value, index) => ({
     x: (index / (values.length - 1)) * (width - PLOT_PADDING),

@@ -52,11 +52,18 @@ export default function StoreItemCard({ item, onBuyPress }) {
     <Card testID={`store-item-${item.id}`} style={styles.card}>
       <ItemTile item={item} height={isCompact ? 112 : 138}>
         {canBeBought && quantity > 0 && (
-          <Badge
-            label={`${quantity} owned`}
-            tone="neutral"
+          <View
+            accessible
+            aria-label={`${quantity} owned`}
             style={styles.quantity}
-          />
+          >
+            <Badge
+              icon="seed"
+              label={String(quantity)}
+              tone="success"
+              style={styles.quantityBadge}
+            />
+          </View>
         )}
       </ItemTile>
       <View
@@ -86,11 +93,9 @@ const buildStyles = ({ colors }) => ({
   card: { flexGrow: 1, gap: 8, margin: 6, padding: 8 },
   quantity: {
     position: "absolute",
-    top: 6,
+    bottom: 6,
     left: 6,
-    paddingHorizontal: 6,
-    paddingVertical: 1,
-    backgroundColor: colors.surface,
   },
+  quantityBadge: { paddingHorizontal: 6, backgroundColor: colors.surface },
   details: { flexGrow: 1, paddingHorizontal: 4 },
 });

@@ -1,19 +1,9 @@
+import TONES from "~/components/tones";
+
 const RARITIES = {
-  common: {
-    name: "Common",
-    containerColor: "successContainer",
-    contentColor: "success",
-  },
-  rare: {
-    name: "Rare",
-    containerColor: "primaryContainer",
-    contentColor: "primary",
-  },
-  epic: {
-    name: "Epic",
-    containerColor: "tertiaryContainer",
-    contentColor: "tertiary",
-  },
+  common: { name: "Common", ...TONES.success },
+  rare: { name: "Rare", ...TONES.primary },
+  epic: { name: "Epic", ...TONES.tertiary },
 };
 
 export default RARITIES;
