@@ -1,12 +1,13 @@
 // Layers without React or native modules run once; all other tests run per platform.
 const PURE_DIRECTORIES = [
-  "<rootDir>/scripts/",
+  "<rootDir>/src/app/",
   "<rootDir>/src/assets/",
   "<rootDir>/src/domain/",
   "<rootDir>/src/lib/",
   "<rootDir>/src/services/geocoding/",
   "<rootDir>/src/stores/",
   "<rootDir>/src/sync/",
+  "<rootDir>/src/theme/",
   "<rootDir>/test/nativeConfig/",
   "<rootDir>/test/simulation/",
 ];

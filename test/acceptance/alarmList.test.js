@@ -110,8 +110,8 @@ describe("killed at 07:01 and opened at 19:00", () => {
     expect(getDisplayedBalance()).toBe("0");
   });
 
-  test("Got it removes the notice", async () => {
-    await pressButton("Got it");
+  test("Clear removes the notice", async () => {
+    await pressButton("Clear");
 
     expect(screen.queryByText("Missed alarm")).toBeNull();
   });

@@ -5,6 +5,7 @@ const ANDROID_ROW_LIMIT = 2 * 1024 * 1024;
 export default function createFakeStorage({ platform, entries = {} } = {}) {
   const values = new Map(Object.entries(entries));
   const failures = { read: false, write: false };
+  let remainingWriteCount = Infinity;
 
   function readValue(key) {
     const value = values.get(key) ?? null;
@@ -18,7 +19,8 @@ export default function createFakeStorage({ platform, entries = {} } = {}) {
   }
 
   function assertWritable() {
-    if (failures.write) {
+    remainingWriteCount -= 1;
+    if (failures.write || remainingWriteCount < 0) {
       throw new Error("database or disk is full (code 13 SQLITE_FULL)");
     }
   }
@@ -38,6 +40,10 @@ export default function createFakeStorage({ platform, entries = {} } = {}) {
 
     controls: {
       getEntries: () => Object.fromEntries(values),
+      /** Lets writeCount more writes succeed. Infinity removes the limit. */
+      failAfterWrites(writeCount) {
+        remainingWriteCount = writeCount;
+      },
       getFailures: () => ({ ...failures }),
       setFailures: (changes) => Object.assign(failures, changes),
     },

@@ -38,3 +38,26 @@ test("an occurrenceCount of 0 is rejected", () => {
     getNextOccurrences({ time: "07:00", repeatDays: [] }, new Date(), 0),
   ).toThrow("occurrenceCount must be at least 1, received 0");
 });
+
+test.each([
+  "Europe/Berlin",
+  "America/Santiago",
+  "Australia/Lord_Howe",
+  "Pacific/Kiritimati",
+])("4 days on and 4 off keep their dates in %s", (timeZone) => {
+  setTimeZone(timeZone);
+  const shiftPattern = {
+    startDate: "2027-03-25",
+    onDayCount: 4,
+    offDayCount: 4,
+  };
+  const actual = getNextOccurrences(
+    { time: "06:00", repeatDays: [], shiftPattern },
+    new Date("2027-03-20T12:00"),
+    8,
+  );
+
+  expect(actual.map((occurrence) => occurrence.getDate())).toEqual([
+    25, 26, 27, 28, 2, 3, 4, 5,
+  ]);
+});

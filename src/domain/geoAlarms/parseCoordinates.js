@@ -23,7 +23,8 @@ export default function parseCoordinates(text) {
   const pairText =
     normalizedText.match(GEO_URI_PATTERN)?.slice(1).join(" ") ?? normalizedText;
   const match = pairText.match(PAIR_PATTERN);
-  if (!match) {
+  // "48,14" is one number with a decimal comma rather than a pair.
+  if (!match || /^-?\d+,\d+$/.test(pairText)) {
     return null;
   }
   const lat = parseAngle(match.slice(1, 6));

@@ -1,4 +1,6 @@
 import sentences from "~/assets/typingSentences.json";
+import { createRange } from "~/lib/collections";
+import createFakeRandom from "~test/fakes/random";
 
 import typingTask, { matchesDifficulty } from "./typingTask";
 
@@ -29,4 +31,35 @@ test("every sentence uses only basic keyboard characters", () => {
   expect(
     sentences.filter((sentence) => !/^[A-Z][A-Za-z ,']+\.$/.test(sentence)),
   ).toEqual([]);
+});
+
+describe("with an active goal", () => {
+  function sampleGoalSentences(title, difficulty) {
+    const { getRandom } = createFakeRandom();
+    return createRange(100)
+      .map(
+        () =>
+          typingTask.createItem({ difficulty, getRandom, goalTitles: [title] })
+            .sentence,
+      )
+      .filter((sentence) => !sentences.includes(sentence));
+  }
+
+  test("some sentences are about the goal, with plain quotes", () => {
+    const goalSentences = sampleGoalSentences("Fix Dad’s  old bike!", "easy");
+
+    expect(new Set(goalSentences)).toEqual(
+      new Set(["My goal: Fix Dad's old bike."]),
+    );
+    expect(goalSentences.length).toBeLessThan(50);
+  });
+
+  test.each([
+    "Visit Zürich",
+    "Run 🏃",
+    "Wait -- then go",
+    "One two three four five six seven eight nine ten eleven",
+  ])("the title %j is not used", (title) => {
+    expect(sampleGoalSentences(title, "hard")).toEqual([]);
+  });
 });
