@@ -39,7 +39,13 @@ export default function createPreviewSimulator(searchParams) {
         : {},
     outputAudio: createBrowserAudio(),
     // A scenario lives in the fake storage, so it never overwrites the preview's own data.
-    storageEntries: scenario ? createScenarioEntries(scenario, now) : undefined,
+    storageEntries: scenario
+      ? createScenarioEntries(
+          scenario,
+          now,
+          Number(searchParams.get("years") ?? 10),
+        )
+      : undefined,
     serviceOverrides: {
       files: createBrowserFiles(),
       geocoder: createGeocoder(),

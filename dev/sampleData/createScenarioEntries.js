@@ -6,10 +6,10 @@ import createTypicalData from "./createTypicalData";
 const SCENARIOS = {
   empty: () => buildStorageEntries(buildData()),
   typical: (now) => buildStorageEntries(createTypicalData(now), now),
-  large: (now) =>
+  large: (now, yearCount) =>
     buildStorageEntries(
       {
-        ...createHeavyUseData({ now, yearCount: 10 }),
+        ...createHeavyUseData({ now, yearCount }),
         geoAlarms: createTypicalData(now).geoAlarms,
       },
       now,
@@ -21,11 +21,11 @@ const SCENARIOS = {
 };
 
 /** Returns the storage entries of the named scenario. */
-export default function createScenarioEntries(scenario, now) {
+export default function createScenarioEntries(scenario, now, yearCount) {
   if (!SCENARIOS[scenario]) {
     throw new RangeError(
       `scenario must be one of ${Object.keys(SCENARIOS).join(", ")}, received ${scenario}`,
     );
   }
-  return SCENARIOS[scenario](now);
+  return SCENARIOS[scenario](now, yearCount);
 }

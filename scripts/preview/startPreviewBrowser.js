@@ -5,7 +5,9 @@ const path = require("node:path");
 const { chromium } = require("playwright-core");
 const serveFiles = require("serve-handler");
 
-const PREVIEW_DIRECTORY = path.resolve(__dirname, "../../dist/preview");
+const PREVIEW_DIRECTORY = "dist/preview";
+// Generating the ten-year scenario without a JIT takes this long on a slow machine.
+const LOAD_TIMEOUT_MS = 180_000;
 const CHROMIUM_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromium() {
@@ -25,8 +27,11 @@ function findChromium() {
 }
 
 /** Serves dist/preview on the loopback interface, unless PREVIEW_URL names a running preview. */
-module.exports = async function startPreviewBrowser() {
-  const browser = await chromium.launch({ executablePath: findChromium() });
+module.exports = async function startPreviewBrowser(launchOptions) {
+  const browser = await chromium.launch({
+    executablePath: findChromium(),
+    ...launchOptions,
+  });
   const server = createServer((request, response) =>
     serveFiles(request, response, { public: PREVIEW_DIRECTORY }),
   );
@@ -50,7 +55,9 @@ module.exports = async function startPreviewBrowser() {
         consoleMessages.push(message.text());
       }
     });
-    await page.goto(`${baseUrl}/?${new URLSearchParams(urlParameters)}`);
+    await page.goto(`${baseUrl}/?${new URLSearchParams(urlParameters)}`, {
+      timeout: LOAD_TIMEOUT_MS,
+    });
     await page
       .getByTestId("phone-screen")
       .getByRole("heading")
