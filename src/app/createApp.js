@@ -12,7 +12,7 @@ const RETRY_INTERVAL_MS = 15 * SECOND_MS;
  * the device in sync. A headless background task needs only this; AppRoot renders it.
  */
 export default function createApp(services) {
-  const { appState, clock, location, notifier } = services;
+  const { appState, audio, clock, location, notifier } = services;
   const eventQueue = createTaskQueue();
   const storageQueue = createTaskQueue();
   const store = createAppStore(services, storageQueue);
@@ -50,6 +50,7 @@ export default function createApp(services) {
 
   async function refreshApp() {
     await actions.refreshDeviceStatus();
+    await actions.restoreMotionAnchor();
     await actions.hydrateData();
     actions.reconcileWithClock();
     actions.persistData();
@@ -93,6 +94,8 @@ export default function createApp(services) {
   const unsubscribeFunctions = [
     store.subscribe(requestSync),
     clock.onTick(handleTick),
+    // Timers stop in the background on Android, where a ringing run must still time out.
+    audio.onProgress(() => actions.reconcileWithClock()),
     appState.onChange(handleAppStateChange),
     notifier.onDelivery(() => processEvent(refreshApp)),
     notifier.onTap(handleNotificationTap),

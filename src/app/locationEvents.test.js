@@ -92,6 +92,34 @@ describe("geofence events", () => {
     expect(getAwards()).toEqual([5, 5]);
   });
 
+  test("a recent position that could be inside does not overrule an enter", async () => {
+    await launchWithAlarm();
+    await simulator.setPosition(buildPosition(560, { accuracyM: 240 }));
+    await reportEnter();
+
+    expect(getAwards()).toEqual([5]);
+  });
+
+  test("an enter is ignored if the circle is out of reach from the last position", async () => {
+    await launchWithAlarm();
+    await moveThrough([3600]);
+    await simulator.setPosition(null);
+    await simulator.advanceTime(31 * SECOND_MS);
+    await reportEnter();
+
+    expect(getAwards()).toEqual([]);
+  });
+
+  test("an alarm saved inside without permission does not ring when it is granted", async () => {
+    await launchApp([]);
+    await simulator.setPermissions({ location: "denied" });
+    await saveAlarm();
+    await moveThrough([0], MINUTE_MS);
+    await simulator.setPermissions({ location: "always" });
+
+    expect(getAlarm().state).toBe("awaitingExit");
+  });
+
   test("a recent accurate position overrules an enter", async () => {
     await launchWithAlarm();
     await moveThrough([2000]);
@@ -182,6 +210,21 @@ describe("tracking", () => {
     expect(controls.getTrackingMode()).toBe("lowPower");
   });
 
+  test("stays precise across a headless start during a ride", async () => {
+    await launchWithAlarm();
+    await moveThrough([3000, 2000]);
+    await simulator.killApp();
+    const setTrackingMode = jest.spyOn(
+      simulator.services.location,
+      "setTrackingMode",
+    );
+    await reportExit();
+
+    expect(new Set(setTrackingMode.mock.calls.flat())).toEqual(
+      new Set(["precise"]),
+    );
+  });
+
   test("remembers a stationary device across a headless start", async () => {
     await launchWithAlarm();
     await moveThrough([5000]);
@@ -226,4 +269,16 @@ test("a killed app rings through a notification, with reminders after 30, 60 and
   expect(
     reminderTimes.map((time) => time - simulator.services.clock.getNow()),
   ).toEqual([30_000, 60_000, 90_000]);
+});
+
+test("a ring-by time that a wrong clock fired is armed again once the clock is corrected", async () => {
+  await launchWithAlarm({
+    ringByTime: "23:00",
+    ringByAt: "2027-01-10T22:00:00.000Z",
+  });
+  await simulator.advanceTime(3 * HOUR_MS);
+  await simulator.advanceTime(-3 * HOUR_MS);
+
+  expect(getAwards()).toEqual([]);
+  expect(getAlarm()).toMatchObject({ state: "armed", enabled: true });
 });

@@ -5,11 +5,11 @@ import useActions from "./useActions";
 
 /** Keeps the store's motion current while the scene is focused and isEnabled. */
 export default function usePositionUpdates(isEnabled = true) {
-  const { addPositionViewer } = useActions();
+  const { subscribeToPositions } = useActions();
   useFocusEffect(
     useCallback(
-      () => (isEnabled ? addPositionViewer() : undefined),
-      [addPositionViewer, isEnabled],
+      () => (isEnabled ? subscribeToPositions() : undefined),
+      [subscribeToPositions, isEnabled],
     ),
   );
 }

@@ -11,6 +11,7 @@ import {
   acknowledgeMissedRuns,
   endSnooze,
   recordRunAttempt,
+  reopenDeliveredRuns,
   snoozeRun,
 } from "~/domain/alarms/runTransitions";
 import { setAlarmSuspension } from "~/domain/alarms/suspension";
@@ -37,6 +38,7 @@ export default function createAlarmSlice(dependencies) {
     snoozeRun: createAction(snoozeRun),
     endSnooze: createAction(endSnooze),
     recordRunAttempt: createAction(recordRunAttempt),
+    reopenDeliveredRuns: createAction(reopenDeliveredRuns),
     acknowledgeMissedRuns: createAction(acknowledgeMissedRuns),
   };
 }

@@ -41,12 +41,12 @@ test.each([
   },
 );
 
-test("the weeks since the export create no missed runs", async () => {
+test("neither the weeks since the export nor a run snoozed during it count as missed", async () => {
   const simulator = await launchWithOldData("2027-03-01T12:00");
   await simulator.runAction("restoreBackup", backup);
 
-  expect((await simulator.runAction("readHistory")).alarmRuns).toHaveLength(
-    backup.data.alarmRuns.length,
+  expect((await simulator.runAction("readHistory")).alarmRuns).toEqual(
+    backup.data.alarmRuns.filter(({ state }) => state !== "snoozed"),
   );
 });
 

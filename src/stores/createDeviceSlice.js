@@ -1,4 +1,12 @@
+import getLocationStatus from "~/domain/geoAlarms/getLocationStatus";
 import logError from "~/lib/logError";
+
+function isLocationInactive({ locationPermission }) {
+  return (
+    !locationPermission.isUnknown &&
+    getLocationStatus(locationPermission) === "inactive"
+  );
+}
 
 /** What the app last read from the device. It is not persisted. */
 export default function createDeviceSlice({ set, get, services }) {
@@ -15,7 +23,15 @@ export default function createDeviceSlice({ set, get, services }) {
     try {
       const value = await readValue();
       if (JSON.stringify(value) !== JSON.stringify(get()[fieldName])) {
+        const wasLocationInactive = isLocationInactive(get());
         set({ [fieldName]: value });
+        if (
+          wasLocationInactive &&
+          !isLocationInactive(get()) &&
+          get().isAppActive
+        ) {
+          get().restartInitialReports();
+        }
       }
     } catch (error) {
       logError(`Reading ${fieldName}`, error);

@@ -11,6 +11,7 @@ import {
 import {
   applyGeofenceEvent,
   applyPosition,
+  restartInitialReports,
 } from "~/domain/geoAlarms/locationReports";
 import { addPosition, INITIAL_MOTION } from "~/domain/geoAlarms/motion";
 import { findById } from "~/lib/collections";
@@ -57,22 +58,27 @@ export default function createGeoAlarmSlice(dependencies) {
   return {
     motion: INITIAL_MOTION,
     // The number of visible scenes that show the position.
-    positionViewerCount: 0,
+    positionSubscriberCount: 0,
 
-    /** Returns the function that removes the viewer. */
-    addPositionViewer() {
-      set({ positionViewerCount: get().positionViewerCount + 1 });
-      return () => set({ positionViewerCount: get().positionViewerCount - 1 });
+    /** Returns the function that unsubscribes. */
+    subscribeToPositions() {
+      set({ positionSubscriberCount: get().positionSubscriberCount + 1 });
+      return () =>
+        set({ positionSubscriberCount: get().positionSubscriberCount - 1 });
     },
-    async reportPositions(positions) {
-      if (get().motion.anchor === null && !get().isAppActive) {
+    /** A headless start continues the previous runtime's tracking; an opened app starts afresh. */
+    async restoreMotionAnchor() {
+      if (get().hydrationStatus === "pending" && !get().isAppActive) {
         set({
           motion: {
-            ...get().motion,
+            ...INITIAL_MOTION,
             anchor: await readMotionAnchor(services.storage),
           },
         });
       }
+    },
+    restartInitialReports: createAction(restartInitialReports),
+    reportPositions(positions) {
       for (const position of positions) {
         applyPositionToAlarms(position);
         set({ motion: addPosition(get().motion, position) });

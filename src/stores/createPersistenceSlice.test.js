@@ -84,8 +84,9 @@ test("a failed write is retried without the user", async () => {
 describe("archiving", () => {
   const ARCHIVE_KEY = "history:initial:2027-01";
   const coinTxn = buildCoinTxn();
+  const recentTxn = buildCoinTxn({ amount: 5, at: "2027-01-25T06:00:00.000Z" });
   const launchWithTxn = () =>
-    launchSimulator({ data: { coinTxns: [coinTxn] } });
+    launchSimulator({ data: { coinTxns: [coinTxn, recentTxn] } });
 
   async function changeDataAfter15Days(simulator) {
     await simulator.advanceTime(15 * DAY_MS);
@@ -100,7 +101,7 @@ describe("archiving", () => {
       coinTxn,
     ]);
     expect(JSON.parse(getEntries(simulator).state).data).toMatchObject({
-      coinTxns: [],
+      coinTxns: [recentTxn],
       archivedBalance: 10,
     });
   });
@@ -115,8 +116,19 @@ describe("archiving", () => {
 
     expect((await simulator.runAction("readHistory")).coinTxns).toEqual([
       coinTxn,
+      recentTxn,
     ]);
-    expect(getBalance(simulator.getState().data)).toBe(10);
+    expect(getBalance(simulator.getState().data)).toBe(15);
+  });
+
+  test("does not make the miss under a wrong clock permanent", async () => {
+    const simulator = await launchSimulator({
+      data: { alarms: [buildAlarm()], coinTxns: [coinTxn] },
+    });
+    await simulator.advanceTime(30 * DAY_MS);
+    await simulator.setTime(NOW);
+
+    expect(simulator.getState().data.alarms[0].enabled).toBe(true);
   });
 
   test("keeps the bytes of a damaged archive", async () => {

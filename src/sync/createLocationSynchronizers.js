@@ -36,12 +36,12 @@ export default function createLocationSynchronizers(
   }
 
   function needsForegroundWatch() {
-    const { data, isAppActive, locationPermission, positionViewerCount } =
+    const { data, isAppActive, locationPermission, positionSubscriberCount } =
       store.getState();
     return (
       isAppActive &&
       getLocationStatus(locationPermission) !== "inactive" &&
-      (positionViewerCount > 0 ||
+      (positionSubscriberCount > 0 ||
         (locationPermission.access === "whenInUse" &&
           data.geoAlarms.some(({ enabled }) => enabled)))
     );

@@ -31,7 +31,7 @@ export default function createNotificationSynchronizer(
 
   async function dismissObsoleteNotifications() {
     const deliveredNotifications = await notifier.getDeliveredNotifications();
-    store.getState().reconcileWithClock();
+    store.getState().reopenDeliveredRuns(deliveredNotifications);
     const { data, isRingingAcknowledged } = store.getState();
     await Promise.all(
       getObsoleteNotifications(

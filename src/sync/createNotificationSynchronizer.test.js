@@ -79,6 +79,30 @@ describe("on Android", () => {
     );
   });
 
+  test("a trigger from a more western time zone keeps ringing", async () => {
+    setTimeZone("Europe/London");
+    const simulator = await launchWithDailyAlarm("android");
+    await simulator.killApp();
+    setTimeZone("Europe/Berlin");
+    await simulator.setTime("2027-01-11T08:00");
+
+    expect(await simulator.getDeliveredNotifications()).toHaveLength(1);
+    expect((await simulator.getScheduledTimes("alarmReminder"))[0]).toEqual(
+      new Date("2027-01-11T08:02"),
+    );
+  });
+
+  test("a ringtone that continues in the background ends after 60 minutes", async () => {
+    const simulator = await launchWithDailyAlarm("android");
+    await simulator.setTime("2027-01-11T07:00");
+    await simulator.setAppState("background");
+    await simulator.setTime("2027-01-11T07:59");
+    expect(await simulator.getPlayingRingtoneId()).toBe("first_light");
+
+    await simulator.setTime("2027-01-11T08:00");
+    expect(await simulator.getPlayingRingtoneId()).toBeNull();
+  });
+
   test("a headless start plays no audio", async () => {
     const simulator = await launchWithDailyAlarm("android");
     await simulator.killApp();

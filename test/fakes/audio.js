@@ -1,5 +1,8 @@
+import createEmitter from "~/lib/createEmitter";
+
 /** Records what plays. With outputAudio, a real audio service, it also makes the sound. */
 export default function createFakeAudio(outputAudio) {
+  const progressEmitter = createEmitter();
   let playingRingtoneId = null;
   let isLoadFailing = false;
 
@@ -20,8 +23,14 @@ export default function createFakeAudio(outputAudio) {
       playingRingtoneId = null;
       await outputAudio?.stopPlayback();
     },
+    onProgress: progressEmitter.subscribe,
 
     controls: {
+      async handleTimeChange() {
+        if (playingRingtoneId) {
+          await progressEmitter.emit();
+        }
+      },
       getPlayingRingtoneId: () => playingRingtoneId,
       setLoadFailing(isFailing) {
         isLoadFailing = isFailing;

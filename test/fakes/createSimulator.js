@@ -63,6 +63,7 @@ export default function createSimulator({ serviceOverrides, ...options }) {
       await notifier.controls.deliverNotification(notification);
     }
     clock.controls.setTime(targetTime);
+    await audio.controls.handleTimeChange();
     await location.controls.handleTimeChange();
     // JavaScript timers do not run in the background.
     if (appState.isActive()) {

@@ -51,3 +51,8 @@ export function armAlarm(alarm, instant) {
 export function getOccurrenceKey(alarm, occurrence) {
   return `${alarm.id}@${alarm.fixedAt ?? `${getLocalDate(occurrence)}T${alarm.time}`}`;
 }
+
+/** Returns the local date and time in the occurrence key of a standard alarm. */
+export function getKeyLocalDateTime(occurrenceKey) {
+  return occurrenceKey?.split("@").at(-1);
+}

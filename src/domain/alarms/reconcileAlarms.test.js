@@ -71,6 +71,17 @@ describe("when the time zone moves west", () => {
     ]);
   });
 
+  test("a missed occurrence whose local time lies ahead still rings", () => {
+    const missedData = reconcileAt(buildDailyData(), "2027-01-11T08:15");
+    setTimeZone("America/Los_Angeles");
+
+    expect(
+      getRunStates(
+        reconcileAt(missedData, "2027-01-10T23:15", "2027-01-11T07:00"),
+      ),
+    ).toEqual(["ringing"]);
+  });
+
   test("a one-time alarm set just after its time still rings the next day", () => {
     const data = buildAlarmData({ createdAt: "2027-01-11T06:30:00.000Z" });
     setTimeZone("Europe/London");
@@ -92,6 +103,24 @@ describe("when the clock moves back", () => {
         reconcileAt(solvedData, "2027-01-11T03:00", "2027-01-11T07:00"),
       ),
     ).toEqual(["solved"]);
+  });
+
+  test("by hours, a nap that it had passed still rings", () => {
+    const data = buildAlarmData({
+      kind: "nap",
+      fixedAt: "2027-01-10T21:20:00.000Z",
+    });
+
+    expect(
+      getRunStates(
+        reconcileAt(
+          data,
+          "2027-01-11T01:00",
+          "2027-01-10T22:01",
+          "2027-01-10T22:20",
+        ),
+      ),
+    ).toEqual(["ringing"]);
   });
 
   test("by seconds, a ringing run keeps ringing", () => {

@@ -1,7 +1,13 @@
 import { mapRecords } from "~/lib/collections";
 import { addMilliseconds, DAY_MS } from "~/lib/time";
 
-import { armAlarm, isRepeating } from "./alarmModel";
+import addTransientAlarm from "./addTransientAlarm";
+import {
+  armAlarm,
+  getKeyLocalDateTime,
+  getLocalDateTime,
+  isRepeating,
+} from "./alarmModel";
 import { isRunOpen, RUN_TIMEOUT_MS, SNOOZE_DURATION_MS } from "./runModel";
 
 function getLeadMs(isoString, now) {
@@ -13,7 +19,14 @@ function isPrematureRun(run, now) {
   if (run.state === "solved") {
     return false;
   }
-  return getLeadMs(run.firedAt, now) > (isRunOpen(run) ? RUN_TIMEOUT_MS : 0);
+  if (isRunOpen(run)) {
+    return getLeadMs(run.firedAt, now) > RUN_TIMEOUT_MS;
+  }
+  // After travel to the west, the local time of a missed occurrence can still lie ahead.
+  const isLocalTimeAhead =
+    run.kind === "standard" &&
+    getKeyLocalDateTime(run.occurrenceKey) > getLocalDateTime(now);
+  return getLeadMs(run.firedAt, now) > 0 || isLocalTimeAhead;
 }
 
 function isDisabledByRun(alarm, run) {
@@ -24,6 +37,23 @@ function isDisabledByRun(alarm, run) {
   );
 }
 
+function recreateTransientAlarm(
+  data,
+  { alarmId, kind, label, taskType, difficulty, ringtoneId, firedAt },
+  now,
+) {
+  const values = {
+    id: alarmId,
+    kind,
+    label,
+    taskType,
+    difficulty,
+    ringtoneId,
+    delayMs: getLeadMs(firedAt, now),
+  };
+  return kind === "standard" ? data : addTransientAlarm(data, values, { now });
+}
+
 function discardPrematureRuns(data, now) {
   const prematureRuns = data.alarmRuns.filter((run) =>
     isPrematureRun(run, now),
@@ -31,7 +61,7 @@ function discardPrematureRuns(data, now) {
   if (prematureRuns.length === 0) {
     return data;
   }
-  return {
+  const revertedData = {
     ...data,
     alarmRuns: data.alarmRuns.filter((run) => !prematureRuns.includes(run)),
     alarms: data.alarms.map((alarm) =>
@@ -40,6 +70,10 @@ function discardPrematureRuns(data, now) {
         : alarm,
     ),
   };
+  return prematureRuns.reduce(
+    (nextData, run) => recreateTransientAlarm(nextData, run, now),
+    revertedData,
+  );
 }
 
 function correctRun(run, now) {

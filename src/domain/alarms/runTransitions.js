@@ -2,7 +2,7 @@ import { recordSkillAttempt } from "~/domain/tasks/skillStatistics";
 import TASK_TYPES from "~/domain/tasks/taskTypes";
 import { grantReward } from "~/domain/wallet/wallet";
 import { findById, mapRecords, updateById } from "~/lib/collections";
-import { addMilliseconds } from "~/lib/time";
+import { addMilliseconds, getElapsedMs } from "~/lib/time";
 
 import addTransientAlarm from "./addTransientAlarm";
 import {
@@ -14,6 +14,7 @@ import calculateAlarmAward from "./calculateAlarmAward";
 import {
   getRemainingSnoozeCount,
   isUnacknowledgedMiss,
+  RUN_TIMEOUT_MS,
   SNOOZE_DURATION_MS,
 } from "./runModel";
 
@@ -123,6 +124,27 @@ export function recordRunAttempt(data, { runId, attempt }, context) {
   return solvedItemCount < task.itemCount
     ? nextData
     : solveRun(nextData, run, context);
+}
+
+/**
+ * Reopens a missed run whose occurrence notification has only just rung. After travel to
+ * the east, an Android trigger still fires at the instant of the previous time zone.
+ */
+export function reopenDeliveredRuns(data, deliveredNotifications, { now }) {
+  const recentNotifications = deliveredNotifications.filter(
+    ({ at, payload }) =>
+      payload.kind === "alarmOccurrence" &&
+      Date.parse(at) <= now &&
+      getElapsedMs(at, now) < RUN_TIMEOUT_MS,
+  );
+  return mapRecords(data, "alarmRuns", (run) => {
+    const notification = recentNotifications.find(
+      ({ payload }) => payload.subjectKey === run.occurrenceKey,
+    );
+    return notification && run.state === "missed"
+      ? { ...run, state: "ringing", ringsAt: notification.at }
+      : run;
+  });
 }
 
 export function acknowledgeMissedRuns(data) {

@@ -1,5 +1,6 @@
 import { isStandardAlarm } from "~/domain/alarms/alarmModel";
 import { rearmAlarm } from "~/domain/alarms/alarmTransitions";
+import { isRunOpen } from "~/domain/alarms/runModel";
 import createInitialData from "~/domain/createInitialData";
 import { storeGeoAlarm } from "~/domain/geoAlarms/geoAlarmTransitions";
 import { getBalance } from "~/domain/wallet/wallet";
@@ -53,7 +54,10 @@ export function parseBackup(text) {
   if (json === "") {
     throw new DataFormatError("emptyFile", "The text is empty");
   }
-  const backup = json.startsWith("{") ? parseJson(json) : null;
+  const backup =
+    json.startsWith("{") || json.includes(BACKUP_FORMAT)
+      ? parseJson(json)
+      : null;
   if (backup?.format !== BACKUP_FORMAT) {
     throw new DataFormatError("foreignFile", `format is not ${BACKUP_FORMAT}`);
   }
@@ -72,10 +76,12 @@ export function prepareRestoredData(data, context) {
   const alarms = data.alarms
     .map((alarm) => rearmAlarm(alarm, context.now))
     .filter((alarm) => alarm.enabled || isStandardAlarm(alarm));
+  // The outcome of a run that was open at the export is unknown.
+  const alarmRuns = data.alarmRuns.filter((run) => !isRunOpen(run));
   return data.geoAlarms
     .filter(({ enabled }) => enabled)
     .reduce(
       (nextData, geoAlarm) => storeGeoAlarm(nextData, geoAlarm, context),
-      { ...data, alarms },
+      { ...data, alarms, alarmRuns },
     );
 }

@@ -71,11 +71,33 @@ export function addArrival(data, arrival) {
   };
 }
 
+function revertArrival(data, { id, geoAlarmId }) {
+  return {
+    ...data,
+    arrivals: removeById(data.arrivals, id),
+    geoAlarms: data.geoAlarms.map((geoAlarm) =>
+      geoAlarm.id === geoAlarmId && geoAlarm.state === "done"
+        ? { ...geoAlarm, state: "armed", enabled: true, lastTriggeredAt: null }
+        : geoAlarm,
+    ),
+  };
+}
+
+/** Undoes the deadlines that fired while the clock was wrongly ahead. */
+function revertPrematureDeadlines(data, now) {
+  return data.arrivals
+    .filter(
+      ({ cause, arrivedAt }) =>
+        cause === "deadline" && Date.parse(arrivedAt) > now,
+    )
+    .reduce(revertArrival, data);
+}
+
 /** Fires due deadlines and silences old arrivals. Returns data itself when nothing is due. */
 export function reconcileArrivals(data, now) {
   const withDueArrivals = getDeadlineArrivals(data.geoAlarms)
     .filter(({ arrivedAt }) => Date.parse(arrivedAt) <= now)
-    .reduce(addArrival, data);
+    .reduce(addArrival, revertPrematureDeadlines(data, now));
   return mapRecords(withDueArrivals, "arrivals", (arrival) =>
     !arrival.isSilent &&
     getElapsedMs(arrival.arrivedAt, now) > RINGING_TIMEOUT_MS

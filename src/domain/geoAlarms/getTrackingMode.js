@@ -11,7 +11,8 @@ export default function getTrackingMode(geoAlarms, motion, now) {
   }
   const isArmedAndNear = (geoAlarm) =>
     geoAlarm.state === "armed" &&
-    getDistanceM(getLatestPosition(motion), geoAlarm) - geoAlarm.radiusM <=
+    getDistanceM(getLatestPosition(motion) ?? motion.anchor, geoAlarm) -
+      geoAlarm.radiusM <=
       PRECISE_TRACKING_RANGE_M;
   return isMoving(motion, now) && enabledAlarms.some(isArmedAndNear)
     ? "precise"

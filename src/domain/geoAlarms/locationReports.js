@@ -1,4 +1,4 @@
-import { findById, updateById } from "~/lib/collections";
+import { findById, mapRecords, updateById } from "~/lib/collections";
 import { getElapsedMs, MINUTE_MS, SECOND_MS } from "~/lib/time";
 
 import { addArrival, createArrival } from "./arrivals";
@@ -14,6 +14,7 @@ const MAX_SEGMENT_DURATION_MS = MINUTE_MS;
 const EXIT_MARGIN_M = 150;
 const GEOFENCE_LATENCY_MS = 10 * MINUTE_MS;
 const OVERRULING_POSITION_MAX_AGE_MS = 15 * SECOND_MS;
+const MAX_SPEED_M_PER_MS = 90 / SECOND_MS;
 
 function isWithinDuration(isoString, now, durationMs) {
   return (
@@ -114,15 +115,42 @@ export function applyPosition(data, position, context) {
     );
 }
 
+function isOverruledByPosition(isInside, geoAlarm, { now, motion }) {
+  const position = findUsablePosition(
+    motion,
+    geoAlarm,
+    now,
+    GEOFENCE_LATENCY_MS,
+  );
+  if (!position) {
+    return false;
+  }
+  const ageMs = Math.abs(getElapsedMs(position.at, now));
+  const isRecent = ageMs <= OVERRULING_POSITION_MAX_AGE_MS;
+  if (!isInside) {
+    return isRecent;
+  }
+  // The system does not repeat an enter event, so only a clear contradiction discards it.
+  const gapM =
+    getDistanceM(position, geoAlarm) - position.accuracyM - geoAlarm.radiusM;
+  return gapM > (isRecent ? 0 : ageMs * MAX_SPEED_M_PER_MS);
+}
+
+/** Call when location becomes usable: an alarm saved before that could not be found inside. */
+export function restartInitialReports(data, _, { now }) {
+  return mapRecords(data, "geoAlarms", (geoAlarm) =>
+    geoAlarm.enabled && !geoAlarm.isInitialStateKnown
+      ? { ...geoAlarm, armedAt: now.toISOString() }
+      : geoAlarm,
+  );
+}
+
 /** A geofence event reports a state, not a transition, and can be minutes late. */
 export function applyGeofenceEvent(data, { geoAlarmId, isInside }, context) {
-  const { now, motion } = context;
   const geoAlarm = findById(data.geoAlarms, geoAlarmId);
-  if (!geoAlarm?.enabled) {
-    return data;
-  }
   if (
-    findUsablePosition(motion, geoAlarm, now, OVERRULING_POSITION_MAX_AGE_MS)
+    !geoAlarm?.enabled ||
+    isOverruledByPosition(isInside, geoAlarm, context)
   ) {
     return data;
   }
@@ -131,7 +159,7 @@ export function applyGeofenceEvent(data, { geoAlarmId, isInside }, context) {
   const isTriggerCurrent = geoAlarm.lastTriggeredAt >= geoAlarm.armedAt;
   if (
     isTriggerCurrent &&
-    isWithinDuration(geoAlarm.lastTriggeredAt, now, GEOFENCE_LATENCY_MS)
+    isWithinDuration(geoAlarm.lastTriggeredAt, context.now, GEOFENCE_LATENCY_MS)
   ) {
     return updateGeoAlarm(data, geoAlarm, { hasDeferredExit: !isInside });
   }

@@ -46,7 +46,7 @@ export function getLatestPosition({ recentPositions }) {
   return recentPositions.at(-1) ?? null;
 }
 
-export function isPositionRecent(position, instant, maxAgeMs) {
+function isPositionRecent(position, instant, maxAgeMs) {
   return Math.abs(getElapsedMs(position.at, instant)) <= maxAgeMs;
 }
 
@@ -78,9 +78,10 @@ export function isMoving({ anchor }, now) {
 export function estimateApproachMs(motion, geoAlarm, now) {
   const [oldestPosition] = motion.recentPositions;
   const latestPosition = getLatestPosition(motion);
-  const elapsedMs = isMoving(motion, now)
-    ? getElapsedMs(oldestPosition.at, latestPosition.at)
-    : 0;
+  const elapsedMs =
+    latestPosition && isMoving(motion, now)
+      ? getElapsedMs(oldestPosition.at, latestPosition.at)
+      : 0;
   if (elapsedMs <= 0) {
     return null;
   }

@@ -1,12 +1,13 @@
 const NUMBER = String.raw`\d+(?:[.,]\d+)?`;
-// Captures sign, degrees, minutes and seconds, as in -48.14, 48,14° or 48°08'24.7".
-const ANGLE = String.raw`([-+]?)(${NUMBER})(?:\s*°(?:\s*(${NUMBER})\s*['′’](?:\s*(${NUMBER})\s*["″”])?)?)?`;
+// Captures sign, degrees, minutes and seconds, as in -48.14, N 48,14° or 48°08'24.7".
+const ANGLE = String.raw`([-+NSEW]?) ?(${NUMBER})(?: ?°(?: ?(${NUMBER}) ?['′’](?: ?(${NUMBER}) ?(?:["″”]|['′’]{2}))?)?)?`;
 const PAIR_PATTERN = new RegExp(
-  String.raw`^\(?${ANGLE}\s*([NS]?)[\s,;/]+${ANGLE}\s*([EW]?)\)?$`,
+  String.raw`^\(?(?![EW])${ANGLE} ?([NS]?)[ ,;/]+(?![NS])${ANGLE} ?([EW]?)\)?\.?$`,
   "i",
 );
-// Android shares a labeled point as geo:0,0?q=lat,lng(label).
-const GEO_URI_PATTERN = /^geo:(?:0,0\?q=)?(?!0,0\?)(-?[\d.]+),\s*(-?[\d.]+)/i;
+// Android shares a labeled point as geo:0,0?q=lat,lng(label), and map sites use /@lat,lng.
+const LINK_PATTERN =
+  /^(?:geo:(?:0,0\?q=)?(?!0,0\?)|https?:.*?(?:\/@|[?&](?:q|ll)=))(-?[\d.]+), ?(-?[\d.]+)/i;
 
 function parseAngle([sign, degrees, minutes = "0", seconds = "0", hemisphere]) {
   const parseNumber = (digits) => Number(digits.replace(",", "."));
@@ -14,14 +15,17 @@ function parseAngle([sign, degrees, minutes = "0", seconds = "0", hemisphere]) {
     parseNumber(degrees) +
     parseNumber(minutes) / 60 +
     parseNumber(seconds) / 3600;
-  return sign === "-" || /[SW]/i.test(hemisphere) ? -magnitude : magnitude;
+  return /[-SW]/i.test(sign + hemisphere) ? -magnitude : magnitude;
 }
 
-/** Returns { lat, lng } for typed or pasted coordinates or a geo: URI, and null for other text. */
+/** Returns { lat, lng } for typed or pasted coordinates or a map link, and null for other text. */
 export default function parseCoordinates(text) {
-  const normalizedText = text.trim().replace(/[−–]/g, "-");
+  const normalizedText = text
+    .replace(/[\s\u200e\u200f]+/g, " ")
+    .replace(/[−–]/g, "-")
+    .trim();
   const pairText =
-    normalizedText.match(GEO_URI_PATTERN)?.slice(1).join(" ") ?? normalizedText;
+    normalizedText.match(LINK_PATTERN)?.slice(1).join(" ") ?? normalizedText;
   const match = pairText.match(PAIR_PATTERN);
   // "48,14" is one number with a decimal comma rather than a pair.
   if (!match || /^-?\d+,\d+$/.test(pairText)) {

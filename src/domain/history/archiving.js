@@ -8,6 +8,7 @@ import { calculateStreak } from "./streak";
 
 const RETAINED_DAY_COUNT = 7;
 const ARCHIVING_THRESHOLD_DAY_COUNT = 14;
+const MAX_IDLE_RUN_COUNT = 300;
 
 function createAgeFilters(now, dayCount) {
   const cutoffDate = addDays(getLocalDate(now), -dayCount);
@@ -17,12 +18,20 @@ function createAgeFilters(now, dayCount) {
   };
 }
 
+/**
+ * Archiving cannot be undone, so it waits for a recent transaction: without one, the
+ * records may only look old because the clock is wrongly ahead.
+ */
 export function isArchivingDue({ alarmRuns, coinTxns }, now) {
   const { isOldRun, isOldTxn } = createAgeFilters(
     now,
     ARCHIVING_THRESHOLD_DAY_COUNT,
   );
-  return alarmRuns.some(isOldRun) || coinTxns.some(isOldTxn);
+  const hasOldRecords = alarmRuns.some(isOldRun) || coinTxns.some(isOldTxn);
+  return (
+    hasOldRecords &&
+    (!coinTxns.every(isOldTxn) || alarmRuns.length > MAX_IDLE_RUN_COUNT)
+  );
 }
 
 function groupByMonth({ alarmRuns, coinTxns }) {

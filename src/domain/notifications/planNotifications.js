@@ -19,9 +19,14 @@ import {
 import createGoalNotifications from "./createGoalNotifications";
 
 const ADVANCE_REMINDER_ALARM_COUNT = 3;
+const MIN_URGENT_NOTIFICATION_COUNT = 6;
 
-function getFireTime(notification) {
-  return Date.parse(notification.at);
+function sortFutureNotifications(notifications, now) {
+  const getFireTime = ({ at }) => Date.parse(at);
+  return sortBy(
+    notifications.filter((notification) => getFireTime(notification) > now),
+    getFireTime,
+  );
 }
 
 /**
@@ -61,15 +66,22 @@ export default function planNotifications(
 
   const awakePrompts = data.alarms.filter(isAwakeCheck).map(createAwakePrompt);
 
+  const firstRings = [...nextOccurrences, ...arrivalDeadlines];
   const priorityGroups = [
-    [...runNotifications, ...arrivalReminders, ...awakePrompts],
-    [...nextOccurrences, ...arrivalDeadlines],
+    // Many overlapping runs share their reminders rather than displace a first ring.
+    sortFutureNotifications(
+      [...runNotifications, ...arrivalReminders, ...awakePrompts],
+      now,
+    ).slice(
+      0,
+      Math.max(MIN_URGENT_NOTIFICATION_COUNT, pendingLimit - firstRings.length),
+    ),
+    firstRings,
     [...advanceReminders, ...arrivalDeadlines.flatMap(createArrivalReminders)],
     [...laterOccurrences, ...goalNotifications],
   ];
   const plan = priorityGroups
-    .flatMap((group) => sortBy(group, getFireTime))
-    .filter((notification) => getFireTime(notification) > now)
+    .flatMap((group) => sortFutureNotifications(group, now))
     .slice(0, pendingLimit);
   return markLastOccurrences(plan, data.alarms);
 }

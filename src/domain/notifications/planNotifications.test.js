@@ -71,6 +71,15 @@ test("a snoozed run rings at the end of the snooze and has 5 reminders after it"
   ]);
 });
 
+test("the reminders of 12 overlapping runs do not displace the next occurrence", () => {
+  const plan = createPlan({
+    alarms: buildDailyAlarms(1),
+    alarmRuns: createRange(12).map(() => buildRun()),
+  });
+
+  expect(filterByKind(plan, "alarmOccurrence")).toHaveLength(1);
+});
+
 test("an empty label gets a default title", () => {
   expect(createPlan({ alarms: [buildAlarm()] })[0].payload.title).toBe("Alarm");
 });

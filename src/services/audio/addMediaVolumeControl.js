@@ -37,6 +37,7 @@ export default function addMediaVolumeControl(audio) {
   }
 
   return {
+    onProgress: audio.onProgress,
     // Playback comes first: it pauses other apps, which would otherwise get louder.
     async playRingtone(ringtoneId) {
       await audio.playRingtone(ringtoneId);

@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from "expo-audio";
 
 import RINGTONE_SOURCES from "~/assets/ringtones/ringtoneSources";
+import createEmitter from "~/lib/createEmitter";
 import { SECOND_MS } from "~/lib/time";
 
 // Each call replaces the whole mode, and playsInSilentMode defaults to false on iOS.
@@ -24,6 +25,7 @@ function resumePlayer(player) {
 
 /** Callers await each call before the next. Repeating a call does not restart the sound. */
 export default function createAudio() {
+  const progressEmitter = createEmitter();
   let playback = null;
 
   async function stopPlayback() {
@@ -47,6 +49,7 @@ export default function createAudio() {
       ? undefined
       : setInterval(() => resumePlayer(player), RESUME_INTERVAL_MS);
     playback = { ringtoneId, isPreview, player, resumeIntervalId };
+    player.addListener("playbackStatusUpdate", () => progressEmitter.emit());
     player.loop = true;
     player.volume = 1;
     player.play();
@@ -68,5 +71,7 @@ export default function createAudio() {
       }
     },
     stopPlayback,
+    /** The native player emits this about twice a second, also in the background. */
+    onProgress: progressEmitter.subscribe,
   };
 }

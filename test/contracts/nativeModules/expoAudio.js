@@ -2,11 +2,12 @@ export default function createExpoAudio() {
   const players = [];
   const state = { audioMode: null, isSessionBusy: false };
 
-  class AudioPlayer {
+  class AudioPlayer extends globalThis.expo.EventEmitter {
     paused = true;
     isReleased = false;
 
     constructor() {
+      super();
       players.push(this);
     }
 
