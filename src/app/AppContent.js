@@ -15,7 +15,11 @@ import CrashScreen from "./CrashScreen";
 
 function useSelectedTheme() {
   const preference = useAppStore(({ data }) => data.settings.colorScheme);
+  const { device } = useServices();
   const systemColorScheme = useColorScheme();
+  useEffect(() => {
+    device.setColorScheme(preference);
+  }, [device, preference]);
   const colorScheme = preference === "auto" ? systemColorScheme : preference;
   return colorScheme === "dark" ? DARK_THEME : LIGHT_THEME;
 }

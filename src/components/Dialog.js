@@ -1,15 +1,33 @@
-import { ScrollView, StyleSheet } from "react-native";
+import { useContext, useEffect } from "react";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { Dialog as PaperDialog, Portal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import Button from "./Button";
+import { DialogCountContext } from "./DialogHost";
 import Row from "./Row";
 import Text from "./Text";
+import useAnnouncement from "./useAnnouncement";
 
 /** Visible while mounted. actions is an array of Button props. */
 export default function Dialog({ title, actions, onDismiss, children }) {
+  const setDialogCount = useContext(DialogCountContext);
+  const insets = useSafeAreaInsets();
+  // A number, because on iOS Paper applies a percentage to the dialog's own height.
+  const maxHeight =
+    0.9 * (useWindowDimensions().height - insets.top - insets.bottom);
+  useAnnouncement(title);
+  useEffect(() => {
+    setDialogCount((count) => count + 1);
+    return () => setDialogCount((count) => count - 1);
+  }, [setDialogCount]);
   return (
     <Portal>
-      <PaperDialog visible onDismiss={onDismiss} style={styles.dialog}>
+      <PaperDialog
+        visible
+        onDismiss={onDismiss}
+        style={[styles.dialog, { maxHeight }]}
+      >
         <ScrollView
           testID="dialog-content"
           contentContainerStyle={styles.content}
@@ -39,7 +57,7 @@ export default function Dialog({ title, actions, onDismiss, children }) {
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: "90%", marginHorizontal: 16 },
+  dialog: { marginHorizontal: 16 },
   scroll: { flexGrow: 0 },
   content: { gap: 12, paddingHorizontal: 24 },
   actions: { justifyContent: "flex-end", padding: 16 },

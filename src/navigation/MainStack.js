@@ -52,8 +52,11 @@ function getGoalDetailOptions({ navigation, route }) {
 }
 
 /** An editor has route parameters only when it edits an existing record. */
-function createEditorOptions(noun) {
-  return ({ route }) => ({ title: `${route.params ? "Edit" : "New"} ${noun}` });
+function createEditorOptions(noun, options) {
+  return ({ route }) => ({
+    title: `${route.params ? "Edit" : "New"} ${noun}`,
+    ...options,
+  });
 }
 
 export default function MainStack() {
@@ -82,7 +85,8 @@ export default function MainStack() {
         <Stack.Screen
           name="LocationEditor"
           component={LocationEditor}
-          options={createEditorOptions("place")}
+          // The iOS back swipe would compete with the map and the slider.
+          options={createEditorOptions("place", { gestureEnabled: false })}
         />
         <Stack.Screen
           name="GoalEditor"

@@ -1,7 +1,6 @@
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
-import { Portal } from "react-native-paper";
-
+import CoverableView from "~/components/CoverableView";
 import useActions from "~/hooks/useActions";
 import useOverlay from "./useOverlay";
 
@@ -11,18 +10,17 @@ import useOverlay from "./useOverlay";
  */
 export default function OverlayHost({ children }) {
   const overlay = useOverlay();
-  const { setRingingAcknowledged } = useActions();
+  const { setPreviewRingtoneId, setRingingAcknowledged } = useActions();
 
   useEffect(() => {
     Keyboard.dismiss();
     setRingingAcknowledged(false);
-  }, [overlay?.key, setRingingAcknowledged]);
+    setPreviewRingtoneId(null);
+  }, [overlay?.key, setPreviewRingtoneId, setRingingAcknowledged]);
 
   return (
     <>
-      <View aria-hidden={overlay !== null} style={styles.content}>
-        <Portal.Host>{children}</Portal.Host>
-      </View>
+      <CoverableView isCovered={overlay !== null}>{children}</CoverableView>
       {overlay && (
         <View
           testID="overlay"
@@ -35,7 +33,3 @@ export default function OverlayHost({ children }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

@@ -1,5 +1,6 @@
 import { StatusBar } from "expo-status-bar";
 
+import DialogHost from "~/components/DialogHost";
 import NoticeSnackbar from "~/containers/NoticeSnackbar";
 import useAppStore from "~/hooks/useAppStore";
 import Recovery from "~/scenes/Recovery";
@@ -14,18 +15,20 @@ export default function RootNavigation() {
   const archiveId = useAppStore((state) => state.archiveId);
   if (hasHydrationFailed) {
     return (
-      <>
+      <DialogHost>
         <Recovery />
         <NoticeSnackbar />
-      </>
+      </DialogHost>
     );
   }
   return (
     <OverlayHost>
-      <StatusBar style="light" />
-      {/* The key closes every screen when a restore or reset replaces the data under it. */}
-      <MainStack key={archiveId} />
-      <NoticeSnackbar />
+      <DialogHost>
+        <StatusBar style="light" />
+        {/* The key closes every screen when a restore or reset replaces the data under it. */}
+        <MainStack key={archiveId} />
+        <NoticeSnackbar />
+      </DialogHost>
     </OverlayHost>
   );
 }

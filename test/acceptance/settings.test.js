@@ -75,6 +75,22 @@ test("the dark theme applies at once", async () => {
   });
 });
 
+test("the theme reaches the keyboard and other system UI", async () => {
+  const { services } = await openSettings();
+  await pressRole("radio", "Dark");
+
+  expect(services.device.controls.getStatus().colorScheme).toBe("dark");
+});
+
+test("a preview does not resume after an alarm has interrupted it", async () => {
+  const simulator = await openSettings();
+  await pressButton("Play Dewdrops");
+  await simulator.setTime("2027-01-11T07:00");
+  await pressButton(/^Snooze/);
+
+  expect(await simulator.getPlayingRingtoneId()).toBeNull();
+});
+
 test("the permission status follows the system settings", async () => {
   const simulator = await openSettings();
   await simulator.setPermissions({ location: "whenInUse" });

@@ -75,7 +75,7 @@ export async function performAccessibilityAction(element, actionName) {
 export async function turnWheel(name, stepCount) {
   for (let index = 0; index < Math.abs(stepCount); index += 1) {
     await performAccessibilityAction(
-      screen.getByRole("slider", { name }),
+      screen.getByRole("adjustable", { name }),
       stepCount > 0 ? "increment" : "decrement",
     );
   }
@@ -103,7 +103,8 @@ export async function watchMemorySequence() {
   await fireEventAsync.press(getButton("Show the tiles"));
   const testIds = [];
   while (screen.queryByText("Watch closely")) {
-    const { testID } = screen.getByRole("button", { selected: true }).props;
+    const testID = screen.queryByRole("button", { selected: true })?.props
+      .testID;
     if (testID !== testIds.at(-1)) {
       testIds.push(testID);
     }

@@ -5,6 +5,7 @@ export default function createFakeDevice({
   calendarPreferences = { uses24HourClock: true, firstWeekday: 1 },
 }) {
   const status = {
+    colorScheme: "auto",
     isVibrating: false,
     isKeptAwake: false,
     isSplashScreenVisible: true,
@@ -21,6 +22,9 @@ export default function createFakeDevice({
     },
     async openSettings() {
       status.settingsOpenCount += 1;
+    },
+    setColorScheme(preference) {
+      status.colorScheme = preference;
     },
     setVibrating(isVibrating) {
       status.isVibrating = isVibrating;

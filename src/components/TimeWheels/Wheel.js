@@ -1,4 +1,5 @@
 import WheelPicker from "@quidone/react-native-wheel-picker";
+import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 
 import WheelItem from "./WheelItem";
@@ -9,11 +10,15 @@ const ACCESSIBILITY_ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 
 /** options is an array of { value, label }. A screen reader adjusts the wheel as one control. */
 export default function Wheel({ label, options, value, onChange, testID }) {
+  // The picker scrolls to a changed value, which would interrupt a fling, so it gets this one.
+  const [restingValue, setRestingValue] = useState(value);
   const selectedIndex = options.findIndex((option) => option.value === value);
 
   function handleAccessibilityAction({ nativeEvent }) {
     const step = nativeEvent.actionName === "increment" ? 1 : -1;
-    onChange(options.at((selectedIndex + step) % options.length).value);
+    const option = options.at((selectedIndex + step) % options.length);
+    setRestingValue(option.value);
+    onChange(option.value);
   }
 
   function renderItemContainer({ key, listRef, item, index, faces }) {
@@ -32,7 +37,7 @@ export default function Wheel({ label, options, value, onChange, testID }) {
   return (
     <View
       accessible
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={label}
       aria-valuetext={options[selectedIndex].label}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
@@ -42,7 +47,7 @@ export default function Wheel({ label, options, value, onChange, testID }) {
       <WheelPicker
         testID={testID}
         data={options}
-        value={value}
+        value={restingValue}
         width={72}
         style={styles.picker}
         itemHeight={WHEEL_ITEM_HEIGHT}
@@ -50,6 +55,7 @@ export default function Wheel({ label, options, value, onChange, testID }) {
         renderItemContainer={renderItemContainer}
         // Reporting during the scroll means that an early save stores the visible value.
         onValueChanging={({ item }) => onChange(item.value)}
+        onValueChanged={({ item }) => setRestingValue(item.value)}
       />
     </View>
   );

@@ -7,7 +7,8 @@ export default function describeBackupError({ code, path }) {
     emptyFile: "This file is empty.",
     foreignFile:
       "This file isn’t an Earlybloom backup, or it is no longer saved as UTF-8 text.",
-    invalidJson: "This file is cut off or damaged. Try another copy.",
+    invalidJson:
+      "This file is cut off or damaged, so it is no longer valid JSON. Try another copy.",
     newerVersion:
       "This backup comes from a newer Earlybloom. Update the app to restore it.",
     invalidField: `An entry of this backup is missing or damaged: ${path}.`,

@@ -32,9 +32,14 @@ export default function MemoryTaskView({ item, isRetry, onSubmit }) {
   }[phase];
   useAnnouncement(
     phase === "playing"
-      ? TILES[currentElement].name
+      ? TILES[currentElement]?.name
       : `${title}. ${instruction}`,
   );
+
+  function handleShowPress() {
+    setPressedIndexes([]);
+    startPlayback();
+  }
 
   function handleTilePress(tileIndex) {
     const answer = [...pressedIndexes, tileIndex];
@@ -68,14 +73,13 @@ export default function MemoryTaskView({ item, isRetry, onSubmit }) {
         isDisabled={phase !== "finished"}
         onTilePress={handleTilePress}
       />
-      {phase === "ready" && (
-        <Button
-          label="Show the tiles"
-          icon="play"
-          isSmall
-          onPress={startPlayback}
-        />
-      )}
+      <Button
+        variant={phase === "ready" ? "filled" : "text"}
+        label={phase === "ready" ? "Show the tiles" : "Show them again"}
+        icon={phase === "ready" ? "play" : "replay"}
+        isSmall
+        onPress={handleShowPress}
+      />
     </TaskCard>
   );
 }

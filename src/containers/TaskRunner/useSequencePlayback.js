@@ -22,6 +22,7 @@ export default function useSequencePlayback(sequence) {
   return {
     phase: isPlaying ? "playing" : idlePhase,
     currentElement: isPlaying ? sequence[stepIndex] : null,
-    startPlayback: () => setStepIndex(0),
+    // The empty step before the first element gives the user time to look or listen.
+    startPlayback: () => setStepIndex(-1),
   };
 }

@@ -41,6 +41,7 @@ export default function AlarmList({ navigation }) {
         data={alarms}
         renderItem={renderAlarm}
         initialNumToRender={6}
+        bounces={false}
         contentContainerStyle={[
           styles.list,
           hasAlarms && styles.listWithButton,

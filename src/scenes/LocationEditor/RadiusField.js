@@ -34,7 +34,7 @@ export default function RadiusField() {
       </Row>
       <Slider
         testID="radius-slider"
-        aria-label={`Radius, ${formattedRadius}`}
+        accessibilityLabel={`Radius, ${formattedRadius}`}
         value={field.value}
         minimumValue={MIN_RADIUS_M}
         maximumValue={MAX_RADIUS_M}

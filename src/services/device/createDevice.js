@@ -1,7 +1,13 @@
 import Constants from "expo-constants";
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 import { hide } from "expo-splash-screen";
-import { BackHandler, Linking, Platform, Vibration } from "react-native";
+import {
+  Appearance,
+  BackHandler,
+  Linking,
+  Platform,
+  Vibration,
+} from "react-native";
 
 import getCalendarPreferences from "./getCalendarPreferences";
 
@@ -17,6 +23,11 @@ export default function createDevice() {
     getCalendarPreferences,
     hideSplashScreen: hide,
     openSettings: () => Linking.openSettings(),
+    /** Applies "light", "dark" or "auto" to the keyboard and other system UI. */
+    setColorScheme: (preference) =>
+      Appearance.setColorScheme(
+        preference === "auto" ? "unspecified" : preference,
+      ),
     setVibrating(isVibrating) {
       if (isVibrating) {
         Vibration.vibrate(VIBRATION_PATTERN_MS, true);

@@ -5,6 +5,8 @@ import { convertToCoordinate } from "./mapRegions";
 import useMapCamera from "./useMapCamera";
 
 const CIRCLE_FILL_ALPHA_HEX = "29";
+// Keeps the provider's logo and legal link above the editor's sheet, and the center in position.
+const MAP_PADDING = { top: 24, right: 0, bottom: 24, left: 0 };
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 function ThemedMap({
@@ -29,6 +31,7 @@ function ThemedMap({
       testID="tile-map"
       style={StyleSheet.absoluteFill}
       userInterfaceStyle={colorScheme}
+      mapPadding={MAP_PADDING}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}
