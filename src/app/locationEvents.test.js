@@ -282,3 +282,17 @@ test("a ring-by time that a wrong clock fired is armed again once the clock is c
   expect(getAwards()).toEqual([]);
   expect(getAlarm()).toMatchObject({ state: "armed", enabled: true });
 });
+
+test("a corrected clock does not arm a ring-by time beyond the limit of 20 places", async () => {
+  await launchWithAlarm({
+    ringByTime: "23:00",
+    ringByAt: "2027-01-10T22:00:00.000Z",
+  });
+  await simulator.advanceTime(3 * HOUR_MS);
+  await Promise.all(
+    Array.from({ length: 20 }, () => simulator.runAction("saveGeoAlarm", PIN)),
+  );
+  await simulator.advanceTime(-3 * HOUR_MS);
+
+  expect(getAlarm().enabled).toBe(false);
+});

@@ -36,6 +36,10 @@ export function createRange(length) {
   return Array.from({ length }, (_, index) => index);
 }
 
+export function countEnabled(records) {
+  return records.filter(({ enabled }) => enabled).length;
+}
+
 export function sumBy(records, getNumber) {
   return records.reduce((sum, record) => sum + getNumber(record), 0);
 }

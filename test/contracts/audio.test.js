@@ -69,6 +69,16 @@ describe("native playback", () => {
     });
   });
 
+  test("a status update of the player reaches onProgress", async () => {
+    const listener = jest.fn();
+    audio.onProgress(listener);
+    await audio.playRingtone("dewdrops");
+
+    native.audio.players[0].emit("playbackStatusUpdate", { playing: true });
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
   test.each(["playRingtone", "playPreview"])(
     "repeating %s does not restart the sound",
     async (methodName) => {

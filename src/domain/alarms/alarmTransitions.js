@@ -1,5 +1,6 @@
 import DomainError from "~/domain/DomainError";
 import {
+  countEnabled,
   findById,
   removeById,
   updateById,
@@ -38,10 +39,7 @@ function assertWithinLimits(alarms) {
       `alarm count exceeds ${MAX_STORED_ALARM_COUNT}`,
     );
   }
-  if (
-    standardAlarms.filter(({ enabled }) => enabled).length >
-    MAX_ENABLED_ALARM_COUNT
-  ) {
+  if (countEnabled(standardAlarms) > MAX_ENABLED_ALARM_COUNT) {
     throw new DomainError(
       "enabledAlarmLimit",
       `enabled alarm count exceeds ${MAX_ENABLED_ALARM_COUNT}`,

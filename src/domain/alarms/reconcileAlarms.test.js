@@ -1,3 +1,4 @@
+import { countEnabled, createRange } from "~/lib/collections";
 import { buildAlarm, buildData, createId, EVERY_DAY } from "~test/builders";
 
 import reconcileAlarms from "./reconcileAlarms";
@@ -121,6 +122,20 @@ describe("when the clock moves back", () => {
         ),
       ),
     ).toEqual(["ringing"]);
+  });
+
+  test("a one-time alarm is not enabled again beyond the limit of 30", () => {
+    const missedData = reconcileAt(buildAlarmData(), "2027-01-11T12:00");
+    const alarms = [
+      ...missedData.alarms,
+      ...createRange(30).map(() => buildAlarm()),
+    ];
+
+    expect(
+      countEnabled(
+        reconcileAt({ ...missedData, alarms }, "2027-01-10T23:00").alarms,
+      ),
+    ).toBe(30);
   });
 
   test("by seconds, a ringing run keeps ringing", () => {

@@ -1,4 +1,10 @@
-import { mapRecords } from "~/lib/collections";
+import {
+  countEnabled,
+  findById,
+  mapRecords,
+  removeById,
+  updateById,
+} from "~/lib/collections";
 import { addMilliseconds, DAY_MS } from "~/lib/time";
 
 import addTransientAlarm from "./addTransientAlarm";
@@ -6,8 +12,9 @@ import {
   armAlarm,
   getKeyLocalDateTime,
   getLocalDateTime,
-  isRepeating,
+  isStandardAlarm,
 } from "./alarmModel";
+import { MAX_ENABLED_ALARM_COUNT } from "./alarmTransitions";
 import { isRunOpen, RUN_TIMEOUT_MS, SNOOZE_DURATION_MS } from "./runModel";
 
 function getLeadMs(isoString, now) {
@@ -29,51 +36,35 @@ function isPrematureRun(run, now) {
   return getLeadMs(run.firedAt, now) > 0 || isLocalTimeAhead;
 }
 
-function isDisabledByRun(alarm, run) {
-  return (
-    alarm.id === run.alarmId &&
-    alarm.armedAt === run.firedAt &&
-    !isRepeating(alarm)
-  );
-}
-
-function recreateTransientAlarm(
-  data,
-  { alarmId, kind, label, taskType, difficulty, ringtoneId, firedAt },
-  now,
-) {
-  const values = {
-    id: alarmId,
-    kind,
-    label,
-    taskType,
-    difficulty,
-    ringtoneId,
-    delayMs: getLeadMs(firedAt, now),
-  };
-  return kind === "standard" ? data : addTransientAlarm(data, values, { now });
+/** Removes run, and brings back the transient or one-time alarm that it used up. */
+function discardRun(data, run, now) {
+  const { alarmId, kind, label, taskType, difficulty, ringtoneId, firedAt } =
+    run;
+  const nextData = { ...data, alarmRuns: removeById(data.alarmRuns, run.id) };
+  if (kind !== "standard") {
+    const delayMs = getLeadMs(firedAt, now);
+    return addTransientAlarm(
+      nextData,
+      { id: alarmId, kind, label, taskType, difficulty, ringtoneId, delayMs },
+      { now },
+    );
+  }
+  const isUnchangedSinceRun =
+    findById(data.alarms, alarmId)?.armedAt === firedAt;
+  const isBelowLimit =
+    countEnabled(data.alarms.filter(isStandardAlarm)) < MAX_ENABLED_ALARM_COUNT;
+  return isUnchangedSinceRun && isBelowLimit
+    ? {
+        ...nextData,
+        alarms: updateById(data.alarms, alarmId, { enabled: true }),
+      }
+    : nextData;
 }
 
 function discardPrematureRuns(data, now) {
-  const prematureRuns = data.alarmRuns.filter((run) =>
-    isPrematureRun(run, now),
-  );
-  if (prematureRuns.length === 0) {
-    return data;
-  }
-  const revertedData = {
-    ...data,
-    alarmRuns: data.alarmRuns.filter((run) => !prematureRuns.includes(run)),
-    alarms: data.alarms.map((alarm) =>
-      prematureRuns.some((run) => isDisabledByRun(alarm, run))
-        ? { ...alarm, enabled: true }
-        : alarm,
-    ),
-  };
-  return prematureRuns.reduce(
-    (nextData, run) => recreateTransientAlarm(nextData, run, now),
-    revertedData,
-  );
+  return data.alarmRuns
+    .filter((run) => isPrematureRun(run, now))
+    .reduce((nextData, run) => discardRun(nextData, run, now), data);
 }
 
 function correctRun(run, now) {

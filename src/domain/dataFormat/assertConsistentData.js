@@ -6,12 +6,11 @@ import {
 import { MAX_ENABLED_GEO_ALARM_COUNT } from "~/domain/geoAlarms/geoAlarmTransitions";
 import { getSlotAt } from "~/domain/goals/greenhouse";
 import { getBalance } from "~/domain/wallet/wallet";
+import { countEnabled } from "~/lib/collections";
 
 import DataFormatError from "./DataFormatError";
 import { createInvalidFieldError } from "./documents";
 import { COLLECTION_TYPES } from "./recordTypes";
-
-const isEnabled = ({ enabled }) => enabled;
 
 function assertUniqueIds(data) {
   for (const key of Object.keys(COLLECTION_TYPES)) {
@@ -48,8 +47,8 @@ function assertWithinLimits({ alarms, geoAlarms }) {
   const standardAlarms = alarms.filter(isStandardAlarm);
   if (
     standardAlarms.length > MAX_STORED_ALARM_COUNT ||
-    standardAlarms.filter(isEnabled).length > MAX_ENABLED_ALARM_COUNT ||
-    geoAlarms.filter(isEnabled).length > MAX_ENABLED_GEO_ALARM_COUNT
+    countEnabled(standardAlarms) > MAX_ENABLED_ALARM_COUNT ||
+    countEnabled(geoAlarms) > MAX_ENABLED_GEO_ALARM_COUNT
   ) {
     throw new DataFormatError(
       "limitExceeded",

@@ -1,11 +1,14 @@
 import { appendCoinTxn } from "~/domain/wallet/wallet";
 import {
+  countEnabled,
   findById,
   mapRecords,
   removeById,
   updateById,
 } from "~/lib/collections";
 import { getElapsedMs, HOUR_MS, MINUTE_MS } from "~/lib/time";
+
+import { MAX_ENABLED_GEO_ALARM_COUNT } from "./geoAlarmTransitions";
 
 export const ARRIVAL_AWARD = 5;
 export const REPEAT_AWARD_INTERVAL_HOURS = 12;
@@ -72,6 +75,9 @@ export function addArrival(data, arrival) {
 }
 
 function revertArrival(data, { id, geoAlarmId }) {
+  if (countEnabled(data.geoAlarms) >= MAX_ENABLED_GEO_ALARM_COUNT) {
+    return data;
+  }
   return {
     ...data,
     arrivals: removeById(data.arrivals, id),

@@ -1,6 +1,11 @@
 import getNextOccurrences from "~/domain/alarms/getNextOccurrences";
 import DomainError from "~/domain/DomainError";
-import { findById, removeById, upsertById } from "~/lib/collections";
+import {
+  countEnabled,
+  findById,
+  removeById,
+  upsertById,
+} from "~/lib/collections";
 import { MINUTE_MS } from "~/lib/time";
 
 import { GEO_ALARM_DEFAULTS } from "./geoAlarmSchema";
@@ -35,10 +40,7 @@ export function storeGeoAlarm(data, geoAlarm, { now, motion }) {
     ringByTime,
     ringByAt: ringByTime && getRingByAt(ringByTime, now).toISOString(),
   });
-  if (
-    geoAlarms.filter(({ enabled }) => enabled).length >
-    MAX_ENABLED_GEO_ALARM_COUNT
-  ) {
+  if (countEnabled(geoAlarms) > MAX_ENABLED_GEO_ALARM_COUNT) {
     throw new DomainError(
       "enabledGeoAlarmLimit",
       `enabled geo alarm count exceeds ${MAX_ENABLED_GEO_ALARM_COUNT}`,

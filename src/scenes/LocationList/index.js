@@ -10,6 +10,7 @@ import { MAX_ENABLED_GEO_ALARM_COUNT } from "~/domain/geoAlarms/geoAlarmTransiti
 import useAppStore from "~/hooks/useAppStore";
 import useLocationAdvice from "~/hooks/useLocationAdvice";
 import usePositionUpdates from "~/hooks/usePositionUpdates";
+import { countEnabled } from "~/lib/collections";
 import { FLOATING_BUTTON_INSET, SCREEN_MARGIN } from "~/theme/metrics";
 
 import GeoAlarmRow from "./GeoAlarmRow";
@@ -18,7 +19,7 @@ export default function LocationList({ navigation }) {
   const geoAlarms = useAppStore(({ data }) => data.geoAlarms);
   const advice = useLocationAdvice();
   const hasGeoAlarms = geoAlarms.length > 0;
-  const enabledCount = geoAlarms.filter(({ enabled }) => enabled).length;
+  const enabledCount = countEnabled(geoAlarms);
   const addAction = {
     label: "Add place",
     onPress: () => navigation.navigate("LocationEditor"),
