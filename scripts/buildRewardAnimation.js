@@ -1,10 +1,14 @@
-// Writes the Lottie file of the Reward scene: the coin springs in, rays turn, leaves scatter.
+// Writes the Lottie files of the Reward scene: the coin springs in, rays turn, leaves scatter.
 const { writeFileSync } = require("node:fs");
 
 const CANVAS_SIZE = 480;
 const CENTER = [CANVAS_SIZE / 2, CANVAS_SIZE / 2];
 const FRAME_COUNT = 360;
 const RAY_COUNT = 14;
+const RAY_STYLES = {
+  rewardLight: { color: "#ffffff", opacity: 0.8 },
+  rewardDark: { color: "#74c0fc", opacity: 0.35 },
+};
 const LEAF_COUNT = 16;
 const LEAF_COLORS = ["#40c057", "#f783ac", "#fab005", "#339af0"];
 
@@ -32,13 +36,14 @@ function createTransform(overrides) {
   };
 }
 
+function parseColor(hexColor) {
+  return hexColor.match(/\w\w/g).map((hex) => parseInt(hex, 16) / 255);
+}
+
 function createFill(hexColor) {
-  const channels = hexColor
-    .match(/\w\w/g)
-    .map((hex) => parseInt(hex, 16) / 255);
   return {
     ty: "fl",
-    c: createConstant([...channels, 1]),
+    c: createConstant([...parseColor(hexColor), 1]),
     o: createConstant(100),
   };
 }
@@ -142,7 +147,7 @@ function createCoinLayer() {
   );
 }
 
-function createRayLayer() {
+function createRayLayer({ color, opacity }) {
   const radius = CANVAS_SIZE / 2;
   const rays = Array.from({ length: RAY_COUNT }, (_, index) =>
     createPath([
@@ -151,8 +156,17 @@ function createRayLayer() {
       getPolarPoint((index + 0.5) / RAY_COUNT, radius),
     ]),
   );
-  // Two white color stops (offset, r, g, b), then two opacity stops (offset, alpha).
-  const stops = [0, 1, 1, 1, 1, 1, 1, 1, 0, 0.8, 1, 0];
+  // Two color stops (offset, r, g, b), then two opacity stops (offset, alpha).
+  const stops = [
+    0,
+    ...parseColor(color),
+    1,
+    ...parseColor(color),
+    0,
+    opacity,
+    1,
+    0,
+  ];
   const radialFade = {
     ty: "gf",
     t: 2,
@@ -196,7 +210,7 @@ function createScatteredLeafLayer(index) {
   );
 }
 
-const animation = {
+const createAnimation = (rayStyle) => ({
   v: "5.7.0",
   nm: "reward",
   fr: 60,
@@ -210,14 +224,16 @@ const animation = {
     ...Array.from({ length: LEAF_COUNT }, (_, index) =>
       createScatteredLeafLayer(index),
     ),
-    createRayLayer(),
+    createRayLayer(rayStyle),
   ].map((layer, index) => ({ ...layer, ind: index + 1 })),
-};
+});
 
 const roundNumber = (key, value) =>
   typeof value === "number" ? Number(value.toFixed(3)) : value;
 
-writeFileSync(
-  "src/assets/animations/reward.json",
-  JSON.stringify(animation, roundNumber),
-);
+for (const [name, rayStyle] of Object.entries(RAY_STYLES)) {
+  writeFileSync(
+    `src/assets/animations/${name}.json`,
+    JSON.stringify(createAnimation(rayStyle), roundNumber),
+  );
+}

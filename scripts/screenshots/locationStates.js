@@ -4,7 +4,7 @@ const STATION = { lat: 48.1402, lng: 11.5583 };
 
 const openList = pressTestId("tab-location");
 const openEditor = createSteps(openList, "Add place");
-const moveNearStation = simulate("setPosition", { lat: 48.1378, lng: 11.5708 });
+const moveNearStation = simulate("setPosition", { lat: 48.1445, lng: 11.5685 });
 
 module.exports = {
   locations: { prepare: openList },

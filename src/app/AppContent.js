@@ -5,13 +5,12 @@ import { KeyboardAvoidingView, useColorScheme } from "react-native";
 import ErrorBoundary from "react-native-error-boundary";
 import { PaperProvider } from "react-native-paper";
 
+import CrashScreen from "~/components/CrashScreen";
 import useAppStore from "~/hooks/useAppStore";
 import useServices from "~/hooks/useServices";
 import RootNavigation from "~/navigation/RootNavigation";
 import { DARK_THEME, LIGHT_THEME } from "~/theme/themes";
 import { FONT_SOURCES } from "~/theme/typography";
-
-import CrashScreen from "./CrashScreen";
 
 function useSelectedTheme() {
   const preference = useAppStore(({ data }) => data.settings.colorScheme);

@@ -64,8 +64,8 @@ const buildStyles = ({ colors }) => ({
     backgroundColor: colors.primaryContainer,
   },
   prominentCircle: {
-    backgroundColor: colors.surface,
-    boxShadow: "0 0 0 14px rgba(255, 212, 59, 0.18)",
+    backgroundColor: colors.spotlight,
+    boxShadow: `0 0 0 14px ${colors.spotlightRing}`,
     marginBottom: 24,
   },
   message: { maxWidth: 300 },

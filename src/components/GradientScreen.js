@@ -26,7 +26,7 @@ export default function GradientScreen({
       style={[styles.screen, !extendsUnderStatusBar && topInset]}
     >
       <StatusBar style={isLight ? "dark" : "light"} />
-      {hasStars && <Stars height={260} />}
+      {hasStars && <Stars height={170} />}
       <ScrollScreen
         contentStyle={[extendsUnderStatusBar && topInset, contentStyle]}
         {...scrollScreenProps}

@@ -13,10 +13,16 @@ const STARS = createRange(26).map((index) => ({
   opacity: 0.25 + (index % 4) * 0.15,
 }));
 
-function Stars({ height }) {
+/** Covers widthPercentage of its parent, from the top right corner. */
+function Stars({ height, widthPercentage = 100 }) {
   const { colors } = useTheme();
   return (
-    <Svg aria-hidden width="100%" height={height} style={styles.stars}>
+    <Svg
+      aria-hidden
+      width={`${widthPercentage}%`}
+      height={height}
+      style={styles.stars}
+    >
       {STARS.map((star) => (
         <Circle key={star.cx} fill={colors.onSky} {...star} />
       ))}
@@ -25,7 +31,7 @@ function Stars({ height }) {
 }
 
 const styles = StyleSheet.create({
-  stars: { position: "absolute", top: 0, left: 0, pointerEvents: "none" },
+  stars: { position: "absolute", top: 0, right: 0, pointerEvents: "none" },
 });
 
 export default memo(Stars);

@@ -1,6 +1,8 @@
 import { useEffect } from "react";
 import { Keyboard, StyleSheet, View } from "react-native";
+import ErrorBoundary from "react-native-error-boundary";
 import CoverableView from "~/components/CoverableView";
+import CrashScreen from "~/components/CrashScreen";
 import useActions from "~/hooks/useActions";
 import useOverlay from "./useOverlay";
 
@@ -20,7 +22,12 @@ export default function OverlayHost({ children }) {
 
   return (
     <>
-      <CoverableView isCovered={overlay !== null}>{children}</CoverableView>
+      <CoverableView isCovered={overlay !== null}>
+        {/* A crash under an overlay must not take away the task that stops the alarm. */}
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          {children}
+        </ErrorBoundary>
+      </CoverableView>
       {overlay && (
         <View
           testID="overlay"

@@ -47,6 +47,7 @@ export default function TabBar({ state, navigation }) {
 const buildStyles = ({ colors }) => ({
   bar: {
     flexDirection: "row",
+    paddingHorizontal: 4,
     borderTopWidth: 1,
     borderTopColor: colors.outlineVariant,
     backgroundColor: colors.surface,

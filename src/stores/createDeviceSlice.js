@@ -51,6 +51,8 @@ export default function createDeviceSlice({ set, get, services }) {
 
   return {
     isAppActive: appState.isActive(),
+    // False from a resume until the permissions have been read again.
+    isDeviceStatusCurrent: false,
     calendarPreferences: device.getCalendarPreferences(),
     notificationPermission: { isGranted: false, canAskAgain: true },
     locationPermission: {
@@ -73,11 +75,14 @@ export default function createDeviceSlice({ set, get, services }) {
     setAppActive: (isAppActive) =>
       set({
         isAppActive,
+        isDeviceStatusCurrent: false,
         isRingingAcknowledged: false,
         previewRingtoneId: null,
       }),
-    refreshDeviceStatus: () =>
-      Promise.all(Object.entries(statusReaders).map(refreshField)),
+    async refreshDeviceStatus() {
+      await Promise.all(Object.entries(statusReaders).map(refreshField));
+      set({ isDeviceStatusCurrent: true });
+    },
     openSystemSettings: createDeviceRequest(() => device.openSettings()),
     fixDeviceCondition: createDeviceRequest((conditionId) =>
       diagnostics.fixCondition(conditionId),

@@ -36,10 +36,16 @@ export default function createLocationSynchronizers(
   }
 
   function needsForegroundWatch() {
-    const { data, isAppActive, locationPermission, positionSubscriberCount } =
-      store.getState();
+    const {
+      data,
+      isAppActive,
+      isDeviceStatusCurrent,
+      locationPermission,
+      positionSubscriberCount,
+    } = store.getState();
     return (
       isAppActive &&
+      isDeviceStatusCurrent &&
       getLocationStatus(locationPermission) !== "inactive" &&
       (positionSubscriberCount > 0 ||
         (locationPermission.access === "whenInUse" &&

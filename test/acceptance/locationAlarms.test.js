@@ -141,6 +141,13 @@ describe("list", () => {
     expect(simulator.services.location.controls.getRegions()).toHaveLength(1);
   });
 
+  test("access that is revoked in the system settings makes the alarm inactive", async () => {
+    const simulator = await renderOneKilometerAway();
+    await simulator.setPermissions({ location: "denied" });
+
+    expect(screen.getByTestId("location-row")).toHaveTextContent(/Inactive/);
+  });
+
   test("the 21st enabled place is refused with the limit", async () => {
     const geoAlarms = [
       buildGeoAlarm({ name: "Airport", enabled: false }),

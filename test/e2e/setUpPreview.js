@@ -6,7 +6,7 @@ const DESKTOP_VIEWPORT = { width: 1200, height: 900 };
 const LIBRARY_WARNING_PATTERN = /`useNativeDriver` is not supported/;
 
 /**
- * Returns openPreview(urlParameters), which opens the app beside the simulator panel.
+ * Returns openPreview(urlParameters, viewport). By default the app opens beside the simulator panel.
  * A test fails if its page writes an error or warning to the console.
  */
 module.exports = function setUpPreview() {
@@ -27,10 +27,8 @@ module.exports = function setUpPreview() {
     ).toEqual([]);
   });
 
-  return async (urlParameters) => {
-    openedPage = await browser.openPage(urlParameters, {
-      viewport: DESKTOP_VIEWPORT,
-    });
+  return async (urlParameters, viewport = DESKTOP_VIEWPORT) => {
+    openedPage = await browser.openPage(urlParameters, { viewport });
     return openedPage.page;
   };
 };

@@ -3,7 +3,7 @@ import { findInvalidField } from "./fieldTypes";
 import { COLLECTION_TYPES, DATA_TYPE } from "./recordTypes";
 
 /** Shared by the state, archive and backup documents. docs/storage.md says how to raise it. */
-export const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 1;
 
 export function serializeDocument(fields) {
   return JSON.stringify({ version: FORMAT_VERSION, ...fields });

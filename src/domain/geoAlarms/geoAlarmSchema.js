@@ -6,7 +6,7 @@ import createTextSchema from "~/domain/createTextSchema";
 export const MIN_RADIUS_M = 100;
 export const MAX_RADIUS_M = 5000;
 export const RADIUS_STEP_M = 50;
-export const MAX_NAME_LENGTH = 80;
+const MAX_NAME_LENGTH = 80;
 
 export const GEO_ALARM_DEFAULTS = {
   name: "",
@@ -15,7 +15,7 @@ export const GEO_ALARM_DEFAULTS = {
   ringByTime: null,
 };
 
-export function clampRadius(radiusM) {
+function clampRadius(radiusM) {
   const roundedRadiusM = Math.round(radiusM / RADIUS_STEP_M) * RADIUS_STEP_M;
   return Math.min(MAX_RADIUS_M, Math.max(MIN_RADIUS_M, roundedRadiusM));
 }

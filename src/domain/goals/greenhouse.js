@@ -1,6 +1,6 @@
 import { createRange } from "~/lib/collections";
 
-export const SLOTS_PER_SHELF = 4;
+const SLOTS_PER_SHELF = 4;
 
 /** Plants are never removed, so they fill the slots in order. */
 export function getSlotAt(plantIndex) {

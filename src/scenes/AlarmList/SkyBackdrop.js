@@ -10,7 +10,7 @@ export default function SkyBackdrop({ children }) {
   const { colors, dark } = useTheme();
   return (
     <LinearGradient colors={colors.headerGradient} locations={[0.5, 1]}>
-      {dark && <Stars height={110} />}
+      {dark && <Stars height={110} widthPercentage={48} />}
       <Svg aria-hidden width={144} height={124} style={styles.celestialBody}>
         {dark ? (
           <Path

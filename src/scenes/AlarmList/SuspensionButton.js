@@ -28,5 +28,5 @@ export default function SuspensionButton({ alarm, alarmName }) {
 
 const styles = StyleSheet.create({
   // Beside the switch of the card.
-  button: { position: "absolute", top: 20, right: 70 },
+  button: { position: "absolute", top: 20, right: 64 },
 });

@@ -9,6 +9,7 @@ import useCurrentTime from "~/hooks/useCurrentTime";
 import useDialog from "~/hooks/useDialog";
 import { formatCount, formatDate } from "~/lib/format";
 import { getLocalDate } from "~/lib/time";
+import useIsCompactHeight from "~/theme/useIsCompactHeight";
 
 function describeLoss({ seedId, award }) {
   const seed = getCatalogItem(seedId);
@@ -20,6 +21,7 @@ export default function GoalActions({ goal }) {
   const navigation = useNavigation();
   const { abandonGoal, completeGoal } = useActions();
   const { formatClockTime } = useCalendarPreferences();
+  const isCompact = useIsCompactHeight();
   const now = useCurrentTime();
   const { isOpen, openDialog, closeDialog } = useDialog();
   const isDeadlineToday = getLocalDate(goal.deadline) === getLocalDate(now);
@@ -48,6 +50,7 @@ export default function GoalActions({ goal }) {
         <Button
           variant="neutral"
           icon="lock-outline"
+          isSmall={isCompact}
           label={`Mark complete from ${unlockTime} · +${goal.award}`}
           disabled
         />

@@ -1,4 +1,4 @@
-import { useRef } from "react";
+import { useRef, useState } from "react";
 import { useController, useFormContext } from "react-hook-form";
 import { View } from "react-native";
 
@@ -9,12 +9,16 @@ import MapField from "./MapField";
 import PlaceSearch from "./PlaceSearch";
 import useViewport from "./useViewport";
 
+// Below this height, as with a keyboard on a small phone, the map gives way to the fields.
+const MIN_SPLIT_HEIGHT = 400;
+
 /** Puts the map and its search above a sheet that holds the other fields. */
 export default function MapLayout(scrollScreenProps) {
   const styles = useThemedStyles(buildStyles);
   const { getValues, setValue } = useFormContext();
   const { field, fieldState } = useController({ name: "pin" });
   const { viewport, setViewport, centerViewport } = useViewport();
+  const [isHeightLimited, setHeightLimited] = useState(false);
   const suggestedNameRef = useRef("");
 
   function handlePlaceSelect({ name, kind, lat, lng }) {
@@ -34,8 +38,13 @@ export default function MapLayout(scrollScreenProps) {
   }
 
   return (
-    <View style={styles.layout}>
-      <View style={styles.map}>
+    <View
+      style={styles.layout}
+      onLayout={({ nativeEvent }) =>
+        setHeightLimited(nativeEvent.layout.height < MIN_SPLIT_HEIGHT)
+      }
+    >
+      <View style={[styles.map, isHeightLimited && styles.reducedMap]}>
         <MapField
           pin={field.value}
           viewport={viewport}
@@ -51,7 +60,7 @@ export default function MapLayout(scrollScreenProps) {
         />
       </View>
       <PlaceSearch
-        hasPin={field.value !== null}
+        isPinHintVisible={field.value === null && !isHeightLimited}
         pinError={fieldState.error?.message}
         onSelect={handlePlaceSelect}
       />
@@ -61,7 +70,8 @@ export default function MapLayout(scrollScreenProps) {
 
 const buildStyles = ({ colors }) => ({
   layout: { flex: 1 },
-  map: { flex: 1, minHeight: "44%" },
+  map: { flex: 1, minHeight: "52%" },
+  reducedMap: { minHeight: 96 },
   sheet: {
     flexShrink: 1,
     marginTop: -24,

@@ -46,6 +46,7 @@ const styles = StyleSheet.create({
   results: {
     flexGrow: 0,
     borderRadius: CARD_RADIUS,
-    boxShadow: "0 8px 24px rgba(8, 16, 32, 0.28)",
+    boxShadow:
+      "0 0 0 1px rgba(130, 150, 180, 0.3), 0 8px 24px rgba(8, 16, 32, 0.28)",
   },
 });

@@ -25,7 +25,7 @@ function getSearchHint({ status, places }) {
   return null;
 }
 
-export default function PlaceSearch({ hasPin, pinError, onSelect }) {
+export default function PlaceSearch({ isPinHintVisible, pinError, onSelect }) {
   const styles = useThemedStyles(buildStyles);
   const position = useAppStore(({ motion }) => getLatestPosition(motion));
   const [text, setText] = useState("");
@@ -63,7 +63,7 @@ export default function PlaceSearch({ hasPin, pinError, onSelect }) {
       )}
       <View style={styles.hints}>
         {searchHint && <Badge tone="warning" {...searchHint} />}
-        {!hasPin && !hasResults && (
+        {isPinHintVisible && !hasResults && (
           <Badge
             icon="gesture-tap"
             label={pinError ?? "Tap the map to drop a pin"}

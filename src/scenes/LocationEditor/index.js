@@ -1,5 +1,6 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm } from "react-hook-form";
+import { Keyboard } from "react-native";
 
 import FormTextField from "~/components/FormTextField";
 import EditorForm from "~/containers/EditorForm";
@@ -46,6 +47,7 @@ export default function LocationEditor({ route }) {
     <EditorForm
       form={form}
       Layout={MapLayout}
+      onInvalid={() => Keyboard.dismiss()}
       submitLabel="Save place"
       deletion={
         route.params && {

@@ -10,6 +10,7 @@ import useAppStore from "~/hooks/useAppStore";
 import useCalendarPreferences from "~/hooks/useCalendarPreferences";
 import useCurrentTime from "~/hooks/useCurrentTime";
 import { formatDistance } from "~/lib/format";
+import useIsCompactHeight from "~/theme/useIsCompactHeight";
 
 import getStatusBadge from "./getStatusBadge";
 
@@ -18,6 +19,7 @@ export default function GeoAlarmRow({ geoAlarm }) {
   const navigation = useNavigation();
   const { deleteGeoAlarm, setGeoAlarmEnabled } = useActions();
   const { formatClockTime } = useCalendarPreferences();
+  const thumbnailSize = useIsCompactHeight() ? 48 : 72;
   const now = useCurrentTime();
   const statusBadge = useAppStore((state) =>
     getStatusBadge(geoAlarm, state, now),
@@ -45,7 +47,11 @@ export default function GeoAlarmRow({ geoAlarm }) {
       onPress={() => navigation.navigate("LocationEditor", { geoAlarmId: id })}
       onDelete={() => deleteGeoAlarm(id)}
     >
-      <PlaceThumbnail radiusM={radiusM} size={72} isMuted={!enabled} />
+      <PlaceThumbnail
+        radiusM={radiusM}
+        size={thumbnailSize}
+        isMuted={!enabled}
+      />
       <View style={styles.details}>
         <View style={styles.textBesideSwitch}>
           <Text variant="titleMedium">{name}</Text>

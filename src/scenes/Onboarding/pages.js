@@ -30,7 +30,7 @@ const ONBOARDING_PAGES = [
     renderArtwork: (size) => (
       <PlantImage
         seedId="cherry-bonsai"
-        potId="kintsugi"
+        potId="ocean-wave"
         height={size * 0.8}
         isCropped
       />

@@ -29,7 +29,7 @@ export default function Recovery() {
   return (
     <GradientScreen gradient="rewardGradient">
       <PlantEmptyState
-        plant={{ seedId: "orchid", potId: "kintsugi", stage: "sprout" }}
+        plant={{ seedId: "orchid", potId: "mint-scallop", stage: "sprout" }}
         title={title}
         message={`${advice} Nothing was erased, and alarms that were already set still ring.`}
         action={{

@@ -1,14 +1,17 @@
 import LottieView from "lottie-react-native";
 import { StyleSheet, View } from "react-native";
+import { useTheme } from "react-native-paper";
 import { useReducedMotion } from "react-native-reanimated";
 
-import rewardAnimation from "~/assets/animations/reward.json";
+import darkAnimation from "~/assets/animations/rewardDark.json";
+import lightAnimation from "~/assets/animations/rewardLight.json";
 import CoinImage from "~/components/CoinImage";
 
 // The rays extend past the layout box, behind the text below it.
 const CANVAS_SCALE = 1.7;
 
 export default function RewardAnimation({ height }) {
+  const animation = useTheme().dark ? darkAnimation : lightAnimation;
   const isMotionReduced = useReducedMotion();
   const canvasSize = {
     width: height * CANVAS_SCALE,
@@ -28,7 +31,7 @@ export default function RewardAnimation({ height }) {
       ) : (
         <View style={canvasSize}>
           <LottieView
-            source={rewardAnimation}
+            source={animation}
             autoPlay
             loop={false}
             style={canvasSize}

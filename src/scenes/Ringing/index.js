@@ -27,7 +27,7 @@ export default function Ringing({ run }) {
           role="heading"
           variant="titleMedium"
           color="onSky"
-          numberOfLines={1}
+
           isCentered
         >
           {run.label || "Alarm"}
