@@ -59,7 +59,7 @@ test("a seed can be bought again", async () => {
     await pressButton("Buy Tulip");
     await pressDialogButton("Buy");
 
-    expect(getItem("tulip").getByLabelText(expectedLabel)).toBeOnTheScreen();
+    expect(getItem("tulip").getByText(expectedLabel)).toBeOnTheScreen();
   }
 });
 

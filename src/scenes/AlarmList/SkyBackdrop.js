@@ -33,9 +33,12 @@ export default function SkyBackdrop({ children }) {
         preserveAspectRatio="none"
         style={styles.hills}
       >
-        <Path d="M0 26Q80 4 180 17T300 24T390 2V50H0Z" fill={colors.hill} />
         <Path
-          d="M0 38Q100 28 200 39T330 43T390 30V51H0Z"
+          d="M0 26C60 8 120 10 190 18S330 32 390 4V50H0Z"
+          fill={colors.hill}
+        />
+        <Path
+          d="M0 37C70 29 130 31 200 38S340 46 390 29V51H0Z"
           fill={colors.background}
         />
       </Svg>

@@ -21,16 +21,18 @@ export default function BalanceCounter({ amount }) {
     isMotionReduced ? 0 : amount,
   );
 
+  const isCounting = remainingAmount > 0;
+
   useEffect(() => {
-    if (remainingAmount === 0) {
+    if (!isCounting) {
       return undefined;
     }
-    const timeoutId = setTimeout(
-      () => setRemainingAmount(remainingAmount - 1),
+    const intervalId = setInterval(
+      () => setRemainingAmount((current) => Math.max(0, current - 1)),
       COUNT_DURATION_MS / amount,
     );
-    return () => clearTimeout(timeoutId);
-  }, [amount, remainingAmount]);
+    return () => clearInterval(intervalId);
+  }, [amount, isCounting]);
 
   return (
     <Row

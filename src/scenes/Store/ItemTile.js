@@ -6,7 +6,7 @@ import { TILE_RADIUS } from "~/theme/metrics";
 
 import RARITIES from "./rarities";
 
-export default function ItemTile({ item, height, children }) {
+export default function ItemTile({ item, height }) {
   const { colors } = useTheme();
   return (
     <View
@@ -19,7 +19,6 @@ export default function ItemTile({ item, height, children }) {
       ]}
     >
       <CatalogItemImage item={item} height={height - 16} />
-      {children}
     </View>
   );
 }

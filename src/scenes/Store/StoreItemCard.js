@@ -1,6 +1,5 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import Badge from "~/components/Badge";
 import Button from "~/components/Button";
 import Card from "~/components/Card";
 import CoinImage from "~/components/CoinImage";
@@ -11,13 +10,11 @@ import { getBalance } from "~/domain/wallet/wallet";
 import useAppStore from "~/hooks/useAppStore";
 import { formatCount } from "~/lib/format";
 import useIsCompactHeight from "~/theme/useIsCompactHeight";
-import useThemedStyles from "~/theme/useThemedStyles";
 
 import ItemTile from "./ItemTile";
 import RARITIES from "./rarities";
 
 export default function StoreItemCard({ item, onBuyPress }) {
-  const styles = useThemedStyles(buildStyles);
   const isCompact = useIsCompactHeight();
   const inventory = useAppStore(({ data }) => data.inventory);
   const shortfall = useAppStore(({ data }) =>
@@ -25,6 +22,8 @@ export default function StoreItemCard({ item, onBuyPress }) {
   );
   const quantity = getOwnedQuantity(inventory, item.id);
   const canBeBought = isForSale(inventory, item);
+  const ownedText = canBeBought && quantity > 0 ? `${quantity} owned` : null;
+  const priceText = item.isFree ? "free" : formatCount(item.price, "coin");
   const rarity = RARITIES[item.rarity];
 
   function renderButton() {
@@ -50,28 +49,22 @@ export default function StoreItemCard({ item, onBuyPress }) {
 
   return (
     <Card testID={`store-item-${item.id}`} style={styles.card}>
-      <ItemTile item={item} height={isCompact ? 112 : 138}>
-        {canBeBought && quantity > 0 && (
-          <View
-            accessible
-            aria-label={`${quantity} owned`}
-            style={styles.quantity}
-          >
-            <Badge
-              icon="seed"
-              label={String(quantity)}
-              tone="success"
-              style={styles.quantityBadge}
-            />
-          </View>
-        )}
-      </ItemTile>
+      <ItemTile item={item} height={isCompact ? 112 : 138} />
       <View
         accessible
-        aria-label={`${item.name}, ${rarity.name}, ${item.isFree ? "free" : formatCount(item.price, "coin")}`}
+        aria-label={[item.name, rarity.name, priceText, ownedText]
+          .filter(Boolean)
+          .join(", ")}
         style={styles.details}
       >
-        <Text variant="titleMedium">{item.name}</Text>
+        <Row isSpread canWrap gap={0}>
+          <Text variant="titleMedium">{item.name}</Text>
+          {ownedText && (
+            <Text variant="labelSmall" color="onSurfaceVariant">
+              {ownedText}
+            </Text>
+          )}
+        </Row>
         <Row isSpread gap={4}>
           <Text variant="labelMedium" color={rarity.contentColor}>
             {rarity.name}
@@ -89,13 +82,7 @@ export default function StoreItemCard({ item, onBuyPress }) {
   );
 }
 
-const buildStyles = ({ colors }) => ({
+const styles = StyleSheet.create({
   card: { flexGrow: 1, gap: 8, margin: 6, padding: 8 },
-  quantity: {
-    position: "absolute",
-    bottom: 6,
-    left: 6,
-  },
-  quantityBadge: { paddingHorizontal: 6, backgroundColor: colors.surface },
   details: { flexGrow: 1, paddingHorizontal: 4 },
 });
