@@ -38,8 +38,8 @@ export default function Bedside({ navigation }) {
       footer={
         <>
           <Text variant="bodySmall" color="onBedside" isCentered>
-            Keep this screen open and your phone charging.{"\n"}Alarms then ring
-            even in silent mode.
+            Keep this screen open, the volume up and your phone charging. Alarms
+            then ring even in silent mode.
           </Text>
           <Button
             variant="bedside"
