@@ -72,6 +72,13 @@ export default function createPersistenceSlice({
     }
   }
 
+  // Every set recomputes the notification plan, which a finished write does not change.
+  function setWriteFailed(hasWriteFailed) {
+    if (hasWriteFailed !== get().hasWriteFailed) {
+      set({ hasWriteFailed });
+    }
+  }
+
   async function persistData() {
     const { archiveId, data } = get();
     if (!storedData || data === storedData) {
@@ -80,10 +87,10 @@ export default function createPersistenceSlice({
     try {
       await writeState(storage, { archiveId, data });
       storedData = data;
-      set({ hasWriteFailed: false });
+      setWriteFailed(false);
     } catch (error) {
       logError("persistData", error);
-      set({ hasWriteFailed: true });
+      setWriteFailed(true);
     }
     await archiveStoredHistory().catch((error) =>
       logError("archiveStoredHistory", error),
