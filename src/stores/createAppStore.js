@@ -14,7 +14,7 @@ import createUiSlice from "./createUiSlice";
 import createWalletSlice from "./createWalletSlice";
 
 export default function createAppStore(services, storageQueue) {
-  return createStore((set, get) => {
+  return createStore((set, get, { subscribe }) => {
     function createContext() {
       return {
         now: services.clock.getNow(),
@@ -58,6 +58,7 @@ export default function createAppStore(services, storageQueue) {
     const dependencies = {
       set,
       get,
+      subscribe,
       services,
       storageQueue,
       createAction,

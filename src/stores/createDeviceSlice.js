@@ -1,37 +1,14 @@
-import getLocationStatus from "~/domain/geoAlarms/getLocationStatus";
 import logError from "~/lib/logError";
-
-function isLocationInactive({ locationPermission }) {
-  return (
-    !locationPermission.isUnknown &&
-    getLocationStatus(locationPermission) === "inactive"
-  );
-}
 
 /** What the app last read from the device. It is not persisted. */
 export default function createDeviceSlice({ set, get, services }) {
   const { appState, device, diagnostics, location, notifier } = services;
 
-  const statusReaders = {
-    calendarPreferences: device.getCalendarPreferences,
-    notificationPermission: notifier.getPermission,
-    locationPermission: location.getPermission,
-    deviceConditions: diagnostics.getConditions,
-  };
-
-  async function refreshField([fieldName, readValue]) {
+  async function refreshField(fieldName, readValue) {
     try {
       const value = await readValue();
       if (JSON.stringify(value) !== JSON.stringify(get()[fieldName])) {
-        const wasLocationInactive = isLocationInactive(get());
         set({ [fieldName]: value });
-        if (
-          wasLocationInactive &&
-          !isLocationInactive(get()) &&
-          get().isAppActive
-        ) {
-          get().restartInitialReports();
-        }
       }
     } catch (error) {
       logError(`Reading ${fieldName}`, error);
@@ -80,7 +57,12 @@ export default function createDeviceSlice({ set, get, services }) {
         previewRingtoneId: null,
       }),
     async refreshDeviceStatus() {
-      await Promise.all(Object.entries(statusReaders).map(refreshField));
+      await Promise.all([
+        refreshField("calendarPreferences", device.getCalendarPreferences),
+        refreshField("notificationPermission", notifier.getPermission),
+        refreshField("locationPermission", location.getPermission),
+        refreshField("deviceConditions", diagnostics.getConditions),
+      ]);
       set({ isDeviceStatusCurrent: true });
     },
     openSystemSettings: createDeviceRequest(() => device.openSettings()),

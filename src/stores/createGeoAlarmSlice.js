@@ -8,6 +8,7 @@ import {
   setGeoAlarmEnabled,
   storeGeoAlarm,
 } from "~/domain/geoAlarms/geoAlarmTransitions";
+import getLocationStatus from "~/domain/geoAlarms/getLocationStatus";
 import {
   applyGeofenceEvent,
   applyPosition,
@@ -31,8 +32,23 @@ function isNewlyAwaitingExit({ id, enabled, state, armedAt }, previousAlarms) {
   );
 }
 
+function isLocationInactive({ locationPermission }) {
+  return (
+    !locationPermission.isUnknown &&
+    getLocationStatus(locationPermission) === "inactive"
+  );
+}
+
 export default function createGeoAlarmSlice(dependencies) {
-  const { set, get, services, createAction } = dependencies;
+  const { set, get, subscribe, services, createAction } = dependencies;
+
+  subscribe((state, previousState) => {
+    const hasBecomeUsable =
+      isLocationInactive(previousState) && !isLocationInactive(state);
+    if (hasBecomeUsable && state.isAppActive) {
+      state.restartInitialReports();
+    }
+  });
   /** Like createAction, and tells the user when transition finds an alarm set from inside its circle. */
   function createArmingAction(transition) {
     const runAction = createAction(transition);
