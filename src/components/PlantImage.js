@@ -2,9 +2,8 @@ import { Image } from "expo-image";
 import { StyleSheet, View } from "react-native";
 import Animated from "react-native-reanimated";
 
-import catalog from "~/assets/catalog.json";
 import { PLANT_ARTWORK, POT_ARTWORK } from "~/assets/images/artwork";
-import { findById } from "~/lib/collections";
+import { getCatalogItem } from "~/domain/wallet/inventory";
 
 const CANVAS_WIDTH = 240;
 const CANVAS_HEIGHT = 320;
@@ -28,9 +27,8 @@ export default function PlantImage({
   isCropped = false,
   plantStyle,
 }) {
-  const pot = POT_ARTWORK[findById(catalog, potId).imageKey];
-  const plant =
-    seedId && PLANT_ARTWORK[findById(catalog, seedId).imageKey][stage];
+  const pot = POT_ARTWORK[getCatalogItem(potId).imageKey];
+  const plant = seedId && PLANT_ARTWORK[getCatalogItem(seedId).imageKey][stage];
   const contentTop = plant ? Math.min(plant.top, MAX_PLANT_TOP) : POT_TOP;
   const cropTop = isCropped ? contentTop : 0;
   const scale = height / (CANVAS_HEIGHT - cropTop);

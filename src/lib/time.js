@@ -15,6 +15,11 @@ export function getElapsedMs(startInstant, endInstant) {
   return new Date(endInstant) - new Date(startInstant);
 }
 
+/** The order of the two instants does not matter. */
+export function isWithinDuration(firstInstant, secondInstant, durationMs) {
+  return Math.abs(getElapsedMs(firstInstant, secondInstant)) <= durationMs;
+}
+
 export function padTwoDigits(number) {
   return String(number).padStart(2, "0");
 }

@@ -1,9 +1,13 @@
+import {
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+} from "~/lib/degreeLengths";
+
 /*
  * A viewport is { lat, lng, spanM }: the center of the map and the meters across its
  * shorter side. The projection is equirectangular around that center.
  */
 
-const METERS_PER_DEGREE = 111_320;
 const MAX_LATITUDE = 85;
 const MIN_SPAN_M = 250;
 const MAX_SPAN_M = 1_000_000;
@@ -25,8 +29,9 @@ export function zoomViewport(viewport, zoomFactor) {
 
 export function createProjection(viewport, { width, height }) {
   const metersPerPixel = viewport.spanM / Math.min(width, height);
-  const latPerPixel = metersPerPixel / METERS_PER_DEGREE;
-  const lngPerPixel = latPerPixel / Math.cos((viewport.lat * Math.PI) / 180);
+  const latPerPixel = metersPerPixel / METERS_PER_LATITUDE_DEGREE;
+  const lngPerPixel =
+    metersPerPixel / getMetersPerLongitudeDegree(viewport.lat);
 
   return {
     metersPerPixel,

@@ -31,6 +31,22 @@ export function isStandardAlarm(alarm) {
   return alarm.kind === "standard";
 }
 
+/** Takes an alarm or a run. */
+export function getAlarmTitle({ label }) {
+  return label || "Alarm";
+}
+
+/** Returns the fields that an alarm passes to its run, and a run to a transient alarm. */
+export function getRingSettings({
+  kind,
+  label,
+  taskType,
+  difficulty,
+  ringtoneId,
+}) {
+  return { kind, label, taskType, difficulty, ringtoneId };
+}
+
 export function getLocalDateTime(instant) {
   return `${getLocalDate(instant)}T${getLocalTime(instant)}`;
 }

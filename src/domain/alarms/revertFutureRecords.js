@@ -5,21 +5,18 @@ import {
   removeById,
   updateById,
 } from "~/lib/collections";
-import { addMilliseconds, DAY_MS } from "~/lib/time";
+import { addMilliseconds, DAY_MS, getElapsedMs } from "~/lib/time";
 
 import addTransientAlarm from "./addTransientAlarm";
 import {
   armAlarm,
   getKeyLocalDateTime,
   getLocalDateTime,
+  getRingSettings,
   isStandardAlarm,
 } from "./alarmModel";
 import { MAX_ENABLED_ALARM_COUNT } from "./alarmTransitions";
 import { isRunOpen, RUN_TIMEOUT_MS, SNOOZE_DURATION_MS } from "./runModel";
-
-function getLeadMs(isoString, now) {
-  return Date.parse(isoString) - now;
-}
 
 // An open run survives a small correction, so that it keeps ringing.
 function isPrematureRun(run, now) {
@@ -27,25 +24,24 @@ function isPrematureRun(run, now) {
     return false;
   }
   if (isRunOpen(run)) {
-    return getLeadMs(run.firedAt, now) > RUN_TIMEOUT_MS;
+    return getElapsedMs(now, run.firedAt) > RUN_TIMEOUT_MS;
   }
   // After travel to the west, the local time of a missed occurrence can still lie ahead.
   const isLocalTimeAhead =
-    run.kind === "standard" &&
+    isStandardAlarm(run) &&
     getKeyLocalDateTime(run.occurrenceKey) > getLocalDateTime(now);
-  return getLeadMs(run.firedAt, now) > 0 || isLocalTimeAhead;
+  return getElapsedMs(now, run.firedAt) > 0 || isLocalTimeAhead;
 }
 
 /** Removes run, and brings back the transient or one-time alarm that it used up. */
 function discardRun(data, run, now) {
-  const { alarmId, kind, label, taskType, difficulty, ringtoneId, firedAt } =
-    run;
+  const { alarmId, firedAt } = run;
   const nextData = { ...data, alarmRuns: removeById(data.alarmRuns, run.id) };
-  if (kind !== "standard") {
-    const delayMs = getLeadMs(firedAt, now);
+  if (!isStandardAlarm(run)) {
+    const delayMs = getElapsedMs(now, firedAt);
     return addTransientAlarm(
       nextData,
-      { id: alarmId, kind, label, taskType, difficulty, ringtoneId, delayMs },
+      { ...getRingSettings(run), id: alarmId, delayMs },
       { now },
     );
   }
@@ -68,12 +64,12 @@ function discardPrematureRuns(data, now) {
 }
 
 function correctRun(run, now) {
-  if (run.occurrenceKey && getLeadMs(run.firedAt, now) > DAY_MS) {
+  if (run.occurrenceKey && getElapsedMs(now, run.firedAt) > DAY_MS) {
     return { ...run, occurrenceKey: null };
   }
   if (
     run.state === "snoozed" &&
-    getLeadMs(run.ringsAt, now) > SNOOZE_DURATION_MS
+    getElapsedMs(now, run.ringsAt) > SNOOZE_DURATION_MS
   ) {
     return {
       ...run,
@@ -91,7 +87,7 @@ export default function revertFutureRecords(data, now) {
     (run) => correctRun(run, now),
   );
   return mapRecords(withCorrectedRuns, "alarms", (alarm) =>
-    alarm.enabled && getLeadMs(alarm.armedAt, now) > 0
+    alarm.enabled && getElapsedMs(now, alarm.armedAt) > 0
       ? armAlarm(alarm, now)
       : alarm,
   );

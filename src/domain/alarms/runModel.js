@@ -1,6 +1,6 @@
 import { getLocalDate, MINUTE_MS } from "~/lib/time";
 
-import { getOccurrenceKey } from "./alarmModel";
+import { getOccurrenceKey, getRingSettings } from "./alarmModel";
 
 export const SNOOZE_DURATION_MS = 5 * MINUTE_MS;
 export const MAX_SNOOZE_COUNT = 3;
@@ -12,11 +12,7 @@ export function createRun(id, alarm, occurrence) {
     id,
     alarmId: alarm.id,
     occurrenceKey: getOccurrenceKey(alarm, occurrence),
-    kind: alarm.kind,
-    label: alarm.label,
-    taskType: alarm.taskType,
-    difficulty: alarm.difficulty,
-    ringtoneId: alarm.ringtoneId,
+    ...getRingSettings(alarm),
     state: "ringing",
     localDate: getLocalDate(occurrence),
     firedAt: occurrence.toISOString(),

@@ -5,6 +5,7 @@ import { findById, mapRecords, updateById } from "~/lib/collections";
 import { addMilliseconds, getElapsedMs } from "~/lib/time";
 
 import addTransientAlarm from "./addTransientAlarm";
+import { getRingSettings } from "./alarmModel";
 import {
   AWAKE_ANSWER_TIMEOUT_MS,
   AWAKE_PROMPT_DELAY_MS,
@@ -58,18 +59,14 @@ function updateAlarmAfterRun(data, run, context) {
   if (!alarm.hasAwakeCheck) {
     return nextData;
   }
-  const { label, taskType, difficulty, ringtoneId } = run;
   const delayMs = AWAKE_PROMPT_DELAY_MS + AWAKE_ANSWER_TIMEOUT_MS;
   return addTransientAlarm(
     nextData,
     {
+      ...getRingSettings(run),
       id: getAwakeCheckId(alarm.id),
       kind: "awakeCheck",
       delayMs,
-      label,
-      taskType,
-      difficulty,
-      ringtoneId,
     },
     context,
   );

@@ -3,6 +3,7 @@ import ringtones from "~/assets/ringtones/ringtones.json";
 import { MAX_SNOOZE_COUNT } from "~/domain/alarms/runModel";
 import DIFFICULTIES from "~/domain/tasks/difficulties";
 import TASK_TYPES from "~/domain/tasks/taskTypes";
+import { getCatalogItems } from "~/domain/wallet/inventory";
 
 import {
   isArrayOf,
@@ -23,12 +24,8 @@ import {
 
 const getId = ({ id }) => id;
 const isRingtoneId = isOneOf(ringtones.map(getId));
-const isSeedId = isOneOf(
-  catalog.filter(({ kind }) => kind === "seed").map(getId),
-);
-const isPotId = isOneOf(
-  catalog.filter(({ kind }) => kind === "pot").map(getId),
-);
+const isSeedId = isOneOf(getCatalogItems("seed").map(getId));
+const isPotId = isOneOf(getCatalogItems("pot").map(getId));
 const isDayCount = isIntegerBetween(1, 365);
 
 const TASK_FIELDS = {

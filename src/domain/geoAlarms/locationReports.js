@@ -1,5 +1,10 @@
 import { findById, mapRecords, updateById } from "~/lib/collections";
-import { getElapsedMs, MINUTE_MS, SECOND_MS } from "~/lib/time";
+import {
+  getElapsedMs,
+  isWithinDuration,
+  MINUTE_MS,
+  SECOND_MS,
+} from "~/lib/time";
 
 import { addArrival, createArrival } from "./arrivals";
 import {
@@ -15,12 +20,6 @@ const EXIT_MARGIN_M = 150;
 const GEOFENCE_LATENCY_MS = 10 * MINUTE_MS;
 const OVERRULING_POSITION_MAX_AGE_MS = 15 * SECOND_MS;
 const MAX_SPEED_M_PER_MS = 90 / SECOND_MS;
-
-function isWithinDuration(isoString, now, durationMs) {
-  return (
-    isoString !== null && Math.abs(getElapsedMs(isoString, now)) <= durationMs
-  );
-}
 
 // Positions arrive every few seconds; one that changes nothing must not cause a write.
 function updateGeoAlarm(data, geoAlarm, changes) {
@@ -156,7 +155,9 @@ export function applyGeofenceEvent(data, { geoAlarmId, isInside }, context) {
   }
   // Soon after an entry the event may predate it. An exit is remembered instead of applied:
   // without positions it is the only evidence that the next entry is a new one.
-  const isTriggerCurrent = geoAlarm.lastTriggeredAt >= geoAlarm.armedAt;
+  const isTriggerCurrent =
+    geoAlarm.lastTriggeredAt !== null &&
+    geoAlarm.lastTriggeredAt >= geoAlarm.armedAt;
   if (
     isTriggerCurrent &&
     isWithinDuration(geoAlarm.lastTriggeredAt, context.now, GEOFENCE_LATENCY_MS)

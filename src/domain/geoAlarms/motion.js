@@ -1,4 +1,9 @@
-import { getElapsedMs, MINUTE_MS, SECOND_MS } from "~/lib/time";
+import {
+  getElapsedMs,
+  isWithinDuration,
+  MINUTE_MS,
+  SECOND_MS,
+} from "~/lib/time";
 
 import { getDistanceM } from "./geometry";
 
@@ -34,7 +39,11 @@ export function addPosition({ recentPositions, anchor }, position) {
   const retainedPositions = recentPositions.filter(
     (earlierPosition) =>
       earlierPosition === recentPositions.at(-1) ||
-      isPositionRecent(earlierPosition, position.at, RECENT_POSITION_WINDOW_MS),
+      isWithinDuration(
+        earlierPosition.at,
+        position.at,
+        RECENT_POSITION_WINDOW_MS,
+      ),
   );
   return {
     recentPositions: [...retainedPositions, position],
@@ -44,10 +53,6 @@ export function addPosition({ recentPositions, anchor }, position) {
 
 export function getLatestPosition({ recentPositions }) {
   return recentPositions.at(-1) ?? null;
-}
-
-function isPositionRecent(position, instant, maxAgeMs) {
-  return Math.abs(getElapsedMs(position.at, instant)) <= maxAgeMs;
 }
 
 export function isAccurateEnough({ accuracyM }, { radiusM }) {
@@ -64,13 +69,13 @@ export function findUsablePosition(
   return recentPositions.findLast(
     (position) =>
       isAccurateEnough(position, geoAlarm) &&
-      isPositionRecent(position, instant, maxAgeMs),
+      isWithinDuration(position.at, instant, maxAgeMs),
   );
 }
 
 export function isMoving({ anchor }, now) {
   return (
-    anchor !== null && isPositionRecent(anchor, now, STATIONARY_TIMEOUT_MS)
+    anchor !== null && isWithinDuration(anchor.at, now, STATIONARY_TIMEOUT_MS)
   );
 }
 

@@ -1,4 +1,8 @@
-import { getOccurrenceKey, isRepeating } from "~/domain/alarms/alarmModel";
+import {
+  getAlarmTitle,
+  getOccurrenceKey,
+  isRepeating,
+} from "~/domain/alarms/alarmModel";
 import { getAwakePromptTime } from "~/domain/alarms/awakeCheck";
 import { getPendingOccurrence } from "~/domain/alarms/pendingOccurrences";
 import { createRange } from "~/lib/collections";
@@ -10,11 +14,11 @@ export const REMINDER_INTERVAL_MS = 2 * MINUTE_MS;
 const REMINDER_COUNT = 5;
 const SCHEDULED_OCCURRENCE_COUNT = 7;
 
-function getCommonFields({ label, ringtoneId }, subjectKey, settings) {
+function getCommonFields(alarmOrRun, subjectKey, settings) {
   return {
     subjectKey,
-    title: label || "Alarm",
-    ringtoneId: ringtoneId ?? settings.defaultRingtoneId,
+    title: getAlarmTitle(alarmOrRun),
+    ringtoneId: alarmOrRun.ringtoneId ?? settings.defaultRingtoneId,
   };
 }
 

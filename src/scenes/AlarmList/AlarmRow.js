@@ -7,6 +7,7 @@ import Row from "~/components/Row";
 import SwitchCard from "~/components/SwitchCard";
 import Text from "~/components/Text";
 import TimeDisplay from "~/containers/TimeDisplay";
+import { getAlarmTitle } from "~/domain/alarms/alarmModel";
 import { hasOpenRun } from "~/domain/alarms/alarmTransitions";
 import formatSchedule from "~/domain/alarms/formatSchedule";
 import { canBeSuspended } from "~/domain/alarms/suspension";
@@ -30,7 +31,7 @@ function AlarmRow({ alarm }) {
   const schedule = useClockValue((now) =>
     formatSchedule(alarm, firstWeekday, now),
   );
-  const name = `${alarm.label || "Alarm"} at ${formatTime(alarm.time, uses24HourClock)}`;
+  const name = `${getAlarmTitle(alarm)} at ${formatTime(alarm.time, uses24HourClock)}`;
   const color = alarm.enabled ? "onSurface" : "onSurfaceVariant";
 
   function handlePress() {

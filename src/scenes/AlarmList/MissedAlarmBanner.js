@@ -1,4 +1,5 @@
 import Banner from "~/components/Banner";
+import { getAlarmTitle } from "~/domain/alarms/alarmModel";
 import { isUnacknowledgedMiss } from "~/domain/alarms/runModel";
 import useActions from "~/hooks/useActions";
 import useAppStore from "~/hooks/useAppStore";
@@ -15,8 +16,8 @@ export default function MissedAlarmBanner() {
   if (runs.length === 0) {
     return null;
   }
-  const { label, firedAt } = runs.at(-1);
-  const description = `${label || "Alarm"} · ${formatDayAndTime(firedAt, now)}`;
+  const latestRun = runs.at(-1);
+  const description = `${getAlarmTitle(latestRun)} · ${formatDayAndTime(latestRun.firedAt, now)}`;
   return (
     <Banner
       icon="alarm-off"

@@ -1,4 +1,5 @@
 import Banner from "~/components/Banner";
+import { getAlarmTitle } from "~/domain/alarms/alarmModel";
 import useActions from "~/hooks/useActions";
 import useAppStore from "~/hooks/useAppStore";
 import useCalendarPreferences from "~/hooks/useCalendarPreferences";
@@ -15,7 +16,7 @@ export default function SnoozeBanners() {
       key={run.id}
       tone="primary"
       icon="sleep"
-      title={`${run.label || "Alarm"} is snoozed`}
+      title={`${getAlarmTitle(run)} is snoozed`}
       message={`Rings again at ${formatClockTime(run.ringsAt)}.`}
       actions={[{ label: "Solve now", onPress: () => endSnooze(run.id) }]}
     />

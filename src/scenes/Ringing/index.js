@@ -4,6 +4,7 @@ import GradientScreen from "~/components/GradientScreen";
 import Text from "~/components/Text";
 import CurrentTimeDisplay from "~/containers/CurrentTimeDisplay";
 import TaskRunner from "~/containers/TaskRunner";
+import { getAlarmTitle } from "~/domain/alarms/alarmModel";
 import { getRemainingSnoozeCount } from "~/domain/alarms/runModel";
 import useActions from "~/hooks/useActions";
 import useBackPress from "~/hooks/useBackPress";
@@ -30,7 +31,7 @@ export default function Ringing({ run }) {
 
           isCentered
         >
-          {run.label || "Alarm"}
+          {getAlarmTitle(run)}
         </Text>
       </View>
       <TaskRunner

@@ -1,14 +1,13 @@
 import { getDistanceM } from "~/domain/geoAlarms/geometry";
+import {
+  getMetersPerLongitudeDegree,
+  METERS_PER_LATITUDE_DEGREE,
+} from "~/lib/degreeLengths";
 
-const METERS_PER_DEGREE = 111_320;
 // MapKit throws on a region that is larger than the globe.
 const MAX_DELTA_DEGREES = 170;
 const CENTER_TOLERANCE_RATIO = 0.01;
 const SPAN_TOLERANCE_RATIO = 0.05;
-
-function getMetersPerLongitudeDegree(lat) {
-  return METERS_PER_DEGREE * Math.cos((lat * Math.PI) / 180);
-}
 
 export function convertToCoordinate({ lat, lng }) {
   return { latitude: lat, longitude: lng };
@@ -19,7 +18,10 @@ export function convertToRegion({ lat, lng, spanM }) {
   return {
     latitude: lat,
     longitude: lng,
-    latitudeDelta: Math.min(spanM / METERS_PER_DEGREE, MAX_DELTA_DEGREES),
+    latitudeDelta: Math.min(
+      spanM / METERS_PER_LATITUDE_DEGREE,
+      MAX_DELTA_DEGREES,
+    ),
     longitudeDelta: Math.min(
       spanM / getMetersPerLongitudeDegree(lat),
       MAX_DELTA_DEGREES,
@@ -40,7 +42,7 @@ export function convertToViewport({
     lat: latitude,
     lng: longitude,
     spanM: Math.min(
-      latitudeDelta * METERS_PER_DEGREE,
+      latitudeDelta * METERS_PER_LATITUDE_DEGREE,
       widthDegrees * getMetersPerLongitudeDegree(latitude),
     ),
   };
